@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ContactsService } from '../contacts';
+
+export function createDeviceContacts(): ContactsService {
+  throw new Error('SCAFFOLD');
+}

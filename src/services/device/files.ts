@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FileService } from '../files';
+
+export function createDeviceFiles(): FileService {
+  throw new Error('SCAFFOLD');
+}

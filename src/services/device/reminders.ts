@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { TodoSource } from '../todos';
+
+export function createDeviceTodoSource(): TodoSource {
+  throw new Error('SCAFFOLD');
+}

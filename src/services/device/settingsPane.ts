@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { SettingsPane } from '../settingsPane';
+
+export function createDeviceSettingsPane(): SettingsPane {
+  throw new Error('SCAFFOLD');
+}

@@ -1,0 +1,3 @@
+// SCAFFOLD
+export type Geocoder = object;
+export type MapViewComponent = object;
