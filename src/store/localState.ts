@@ -1,0 +1,10 @@
+import * as z from 'zod';
+
+/** Values that survive a restart but are not settings. */
+export const localStateSchema = z.object({
+  isTodoPanelCollapsed: z.boolean().catch(false),
+  lastBackupAt: z.number().nullable().catch(null),
+  mileageRatePerKm: z.number().nonnegative().nullable().catch(null),
+});
+
+export type LocalState = z.infer<typeof localStateSchema>;

@@ -1,0 +1,39 @@
+import { type CalendarDate, type Instant, toCalendarDate } from '../lib/dates/calendarDate';
+import type { Region } from '../lib/locale/region';
+import type { ProductId } from '../lib/purchases/products';
+import type { Services } from '../services/services';
+
+export type UpgradeRequest = {
+  productId: ProductId;
+  /** Continues the action that was locked. */
+  onUnlock?: () => void;
+};
+
+export type SnackbarMessage = { text: string; action?: { label: string; onPress: () => void } };
+
+/** State that resets when the app restarts. */
+export type TransientState = {
+  /** Updated once a minute and on returning to the foreground. */
+  now: Instant;
+  today: CalendarDate;
+  region: Region;
+  /** A day in the week that the Week and Map screens show. */
+  selectedDate: CalendarDate;
+  openFormCount: number;
+  upgradeRequest: UpgradeRequest | null;
+  snackbarMessage: SnackbarMessage | null;
+};
+
+export function createTransientState(services: Services): TransientState {
+  const now = services.clock.getNow();
+  const today = toCalendarDate(now);
+  return {
+    now,
+    today,
+    region: services.getRegion(),
+    selectedDate: today,
+    openFormCount: 0,
+    upgradeRequest: null,
+    snackbarMessage: null,
+  };
+}
