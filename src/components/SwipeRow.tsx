@@ -1,0 +1,65 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { AccessibilityProps } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createThemedStyles } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = {
+  /** The id of the record in the row. A recycled row closes when it changes. */
+  recordId: string;
+  onDelete: () => void;
+  /** Spread the argument on the row's control: it is the screen reader's alternative to the swipe. */
+  children: (deleteActionProps: AccessibilityProps) => ReactNode;
+};
+
+/** Reveals a Delete button when the row is swiped to the left. */
+export function SwipeRow({ recordId, onDelete, children }: Props): ReactNode {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => swipeableRef.current?.reset(), [recordId]);
+
+  function renderDeleteButton(): ReactNode {
+    return (
+      <Touchable
+        aria-hidden
+        onPress={() => {
+          swipeableRef.current?.close();
+          onDelete();
+        }}
+        style={styles.deleteButton}
+      >
+        <Icon name="trash" color="onAccent" />
+        <Text variant="event" color="onAccent" isFixed>
+          Delete
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      renderRightActions={renderDeleteButton}
+      overshootRight={false}
+      childrenContainerStyle={styles.row}
+    >
+      {children({
+        accessibilityActions: [{ name: 'delete', label: 'Delete' }],
+        onAccessibilityAction: () => onDelete(),
+      })}
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { backgroundColor: colors.card },
+  deleteButton: {
+    width: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.error,
+  },
+}));

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function UpgradeSheet(): null {
+  return null;
+}
