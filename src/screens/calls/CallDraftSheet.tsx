@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function CallDraftSheet(): null {
+  return null;
+}
