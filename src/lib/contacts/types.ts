@@ -12,3 +12,10 @@ export type Contact = {
 
 /** A person that a record refers to. `contactId` is null for a typed name. */
 export type ContactReference = { contactId: string | null; name: string };
+
+/** The contacts that describe one person, merged across accounts. */
+export type Person = Contact & {
+  /** The id of each merged contact. `id` is the first. */
+  contactIds: string[];
+  normalizedName: string;
+};
