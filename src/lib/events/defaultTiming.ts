@@ -1,4 +1,3 @@
-import type { EventTiming } from '../calendar/types';
 import {
   type CalendarDate,
   getMinuteOfDay,
@@ -8,6 +7,7 @@ import {
   toCalendarDate,
   toInstant,
 } from '../dates/calendarDate';
+import type { TimedEventTiming } from './timing';
 
 const DEFAULT_START_HOUR = 9;
 const LAST_START_HOUR = 23;
@@ -20,7 +20,7 @@ const DEFAULT_DURATION_MS = MINUTES_PER_HOUR * MILLISECONDS_PER_MINUTE;
 export function getDefaultEventTiming(
   date: CalendarDate,
   now: Instant,
-): Extract<EventTiming, { allDay: false }> {
+): TimedEventTiming {
   const nextHour = Math.floor(getMinuteOfDay(now) / MINUTES_PER_HOUR) + 1;
   const isToday = date === toCalendarDate(now);
   const startHour = isToday ? Math.min(nextHour, LAST_START_HOUR) : DEFAULT_START_HOUR;

@@ -1,6 +1,53 @@
 const WHOLE_URL = /^(?:[a-z][a-z\d+.-]*:\/\/|www\.)\S+$/i;
 
+// The bounded quantifiers keep the search linear in the length of the text.
+const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>"]+/;
+const EMAIL_ADDRESS = /\b[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63})+/;
+const PHONE_NUMBER = /(?:\+\d|\b0[1-9])(?: ?\d){8,13}\b/;
+const LINK = new RegExp(
+  `(${WEB_ADDRESS.source})|(${EMAIL_ADDRESS.source})|${PHONE_NUMBER.source}`,
+  'gi',
+);
+
+const SENTENCE_PUNCTUATION = '.,;:!?\'’”]';
+
+export type TextSegment = { text: string; url: string | null };
+
 /** Returns whether all of `text` is one URL, such as the address of a video call. */
 export function isUrl(text: string): boolean {
   return WHOLE_URL.test(text.trim());
+}
+
+/** Adds the scheme that an `address` starting with `www.` lacks. */
+export function toAbsoluteUrl(address: string): string {
+  return address.trim().replace(/^(?=www\.)/i, 'https://');
+}
+
+/** A closing parenthesis belongs to `address` only if `address` has an opening one. */
+function trimTrailingPunctuation(address: string): string {
+  const punctuation = address.includes('(') ? SENTENCE_PUNCTUATION : `${SENTENCE_PUNCTUATION})`;
+  let length = address.length;
+  while (punctuation.includes(address.charAt(length - 1))) length -= 1;
+  return address.slice(0, length);
+}
+
+function toLinkSegment([text, webAddress, emailAddress]: RegExpExecArray): TextSegment {
+  if (webAddress) {
+    const address = trimTrailingPunctuation(webAddress);
+    return { text: address, url: toAbsoluteUrl(address) };
+  }
+  return { text, url: emailAddress ? `mailto:${text}` : `tel:${text.replaceAll(' ', '')}` };
+}
+
+/** Splits `text` into plain segments and web, email and phone links. */
+export function splitTextAtLinks(text: string): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let index = 0;
+  for (const match of text.matchAll(LINK)) {
+    const link = toLinkSegment(match);
+    segments.push({ text: text.slice(index, match.index), url: null }, link);
+    index = match.index + link.text.length;
+  }
+  segments.push({ text: text.slice(index), url: null });
+  return segments.filter((segment) => segment.text !== '');
 }
