@@ -7,6 +7,10 @@ export function useIsOwned(productId: ProductId): boolean {
   return useStore(useStores().entitlements, (entitlements) => entitlements[productId]);
 }
 
+export function usePendingProductIds(): ProductId[] {
+  return useStore(useStores().transientState, (state) => state.pendingProductIds);
+}
+
 /**
  * Returns a function that runs `action` if `productId` is owned. Otherwise it opens the upgrade
  * sheet, which runs `action` after a purchase or restore.
@@ -17,6 +21,25 @@ export function useRequireProduct(): (productId: ProductId, action?: () => void)
     (productId, action) => {
       if (entitlements.getState()[productId]) action?.();
       else transientState.setState({ upgradeRequest: { productId, onUnlock: action } });
+    },
+    [entitlements, transientState],
+  );
+}
+
+/** Returns the product that the upgrade sheet offers, or undefined while it is closed. */
+export function useRequestedProductId(): ProductId | undefined {
+  return useStore(useStores().transientState, (state) => state.upgradeRequest?.productId);
+}
+
+/** Returns a function that ends the request for `productId`, and runs its action if now owned. */
+export function useEndUpgradeRequest(): (productId: ProductId) => void {
+  const { entitlements, transientState } = useStores();
+  return useCallback(
+    (productId) => {
+      const { upgradeRequest } = transientState.getState();
+      if (upgradeRequest?.productId !== productId) return;
+      transientState.setState({ upgradeRequest: null });
+      if (entitlements.getState()[productId]) upgradeRequest.onUnlock?.();
     },
     [entitlements, transientState],
   );

@@ -21,6 +21,8 @@ export type TransientState = {
   selectedDate: CalendarDate;
   openFormCount: number;
   upgradeRequest: UpgradeRequest | null;
+  /** Purchases that await approval or payment. */
+  pendingProductIds: ProductId[];
   snackbarMessage: SnackbarMessage | null;
 };
 
@@ -34,6 +36,7 @@ export function createTransientState(services: Services): TransientState {
     selectedDate: today,
     openFormCount: 0,
     upgradeRequest: null,
+    pendingProductIds: [],
     snackbarMessage: null,
   };
 }

@@ -1,0 +1,17 @@
+import { type ReactNode, useState } from 'react';
+import { useEndUpgradeRequest, useIsOwned } from '../../hooks/entitlements';
+import type { ProductId } from '../../lib/purchases/products';
+import { Sheet } from '../Sheet';
+import { ProductOffer } from './ProductOffer';
+
+/** Opens on mount and closes once `productId` is owned. The locked action continues after that. */
+export function ProductSheet({ productId }: { productId: ProductId }): ReactNode {
+  const isOwned = useIsOwned(productId);
+  const endUpgradeRequest = useEndUpgradeRequest();
+  const [isDeclined, setIsDeclined] = useState(false);
+  return (
+    <Sheet isOpen={!isOwned && !isDeclined} onClose={() => endUpgradeRequest(productId)}>
+      <ProductOffer productId={productId} onDecline={() => setIsDeclined(true)} />
+    </Sheet>
+  );
+}
