@@ -66,3 +66,11 @@ export type CostItem = {
   amount: number;
   notes: string | null;
 };
+
+export type VehicleRecord =
+  ({ kind: 'trip' } & Trip) | ({ kind: 'refuel' } & Refuel) | ({ kind: 'cost' } & CostItem);
+
+export type RecordKind = VehicleRecord['kind'];
+
+/** A record in a list that mixes vehicles. */
+export type WithVehicle<Item> = Item & { vehicle: Vehicle };
