@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useRequireProduct } from '../../hooks/entitlements';
+import { toOccurrenceReference } from '../../lib/calendar/occurrences';
+import type { OccurrenceReference } from '../../lib/calendar/types';
+import type { CalendarDate, DateRange } from '../../lib/dates/calendarDate';
+import { getThursday } from '../../lib/dates/ranges';
+import { getDefaultEventTiming } from '../../lib/events/defaultTiming';
+import type { RootNavigation } from '../../navigation/types';
+import { useServices } from '../../services/services';
+
+type CalendarActions = {
+  openEvent: (event: OccurrenceReference) => void;
+  /** Opens the editor with a new event on `date`, or the upgrade sheet. */
+  openNewEvent: (date: CalendarDate) => void;
+  /** Opens the week with the same number as `week`, whichever weekday either starts on. */
+  openWeek: (week: DateRange) => void;
+};
+
+export function useCalendarActions(): CalendarActions {
+  const navigation = useNavigation<RootNavigation>();
+  const requireProduct = useRequireProduct();
+  const { clock } = useServices();
+  return useMemo(
+    () => ({
+      openEvent: (event) =>
+        navigation.navigate('EventDetail', { occurrence: toOccurrenceReference(event) }),
+      openNewEvent: (date) =>
+        requireProduct('standard', () => {
+          const timing = getDefaultEventTiming(date, clock.getNow());
+          navigation.navigate('EventEditor', { initialValues: { timing } });
+        }),
+      openWeek: (week) => {
+        const params = { date: getThursday(week) };
+        navigation.navigate(
+          'Tabs',
+          { screen: 'WeekTab', params: { screen: 'Week', params, pop: true } },
+          { pop: true },
+        );
+      },
+    }),
+    [clock, navigation, requireProduct],
+  );
+}
