@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCalendarActions } from '../../components/events/useCalendarActions';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useFormatters } from '../../hooks/locale';
+import {
+  type CalendarDate,
+  containsDate,
+  DAYS_PER_WEEK,
+  listDates,
+} from '../../lib/dates/calendarDate';
+import type { MonthGrid } from '../../lib/dates/monthGrid';
+import { getWeekNumber } from '../../lib/dates/ranges';
+import type { DayMarkers } from '../../lib/month/monthSummary';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+import { DateCell } from './DateCell';
+
+type Props = {
+  grid: MonthGrid;
+  /** Undefined until the events have loaded. */
+  markersByDate: ReadonlyMap<CalendarDate, DayMarkers> | undefined;
+};
+
+export function DateGrid({ grid, markersByDate }: Props): ReactNode {
+  const styles = useStyles();
+  const { formatDate } = useFormatters();
+  const { openWeek } = useCalendarActions();
+  const firstWeekDates = listDates(grid.range).slice(0, DAYS_PER_WEEK);
+
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.weekNumber} />
+        {firstWeekDates.map((date) => (
+          <Text
+            key={date}
+            variant="axis"
+            weight="semibold"
+            color="secondary"
+            isCentered
+            isFixed
+            style={styles.weekday}
+          >
+            {formatDate(date, 'weekdayShort')}
+          </Text>
+        ))}
+      </View>
+      {grid.weeks.map((week) => (
+        <View key={week.start} style={styles.row}>
+          <Touchable
+            aria-label={`Week ${getWeekNumber(week)}`}
+            onPress={() => openWeek(week)}
+            style={styles.weekNumber}
+          >
+            <View style={styles.weekBadge}>
+              <Text variant="axis" weight="medium" color="secondary" isTabular isFixed>
+                {getWeekNumber(week)}
+              </Text>
+            </View>
+          </Touchable>
+          {listDates(week).map((date) => (
+            <DateCell
+              key={date}
+              date={date}
+              isInMonth={containsDate(grid.month, date)}
+              markers={markersByDate?.get(date)}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The negative margin cancels the list's padding.
+  grid: { marginHorizontal: -spacing.md, marginBottom: sizes.rowGap },
+  row: {
+    flexDirection: 'row',
+    paddingRight: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outline,
+  },
+  weekday: { flex: 1, paddingBottom: spacing.sm, textTransform: 'uppercase' },
+  weekNumber: { width: sizes.touchTarget, alignItems: 'center' },
+  weekBadge: {
+    width: 24,
+    height: 20,
+    marginTop: 13,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    backgroundColor: colors.raised,
+  },
+}));
