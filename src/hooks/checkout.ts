@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { createOwnership, type Ownership } from '../lib/purchases/ownership';
 import type { ProductId } from '../lib/purchases/products';
 import type { Billing } from '../services/billing';
@@ -9,12 +9,9 @@ import { type StorePrices, useStorePrices } from './storePrices';
 
 type CheckoutRequest = { type: 'buy'; productId: ProductId } | { type: 'restore' };
 
-type CheckoutAttempt = {
-  request: CheckoutRequest;
-  status: 'running' | 'failed' | 'completed';
-  /** The products that the store confirmed in answer to `request`. */
-  ownedIds: ProductId[];
-};
+type CheckoutAttempt = { request: CheckoutRequest } & (
+  { status: 'running' | 'failed' } | { status: 'completed'; ownership: Ownership }
+);
 
 export type Checkout = StorePrices & {
   lastAttempt: CheckoutAttempt | null;
@@ -26,7 +23,8 @@ export type Checkout = StorePrices & {
 
 async function callBilling(billing: Billing, request: CheckoutRequest): Promise<Ownership> {
   if (request.type === 'restore') {
-    return createOwnership({ ownedIds: await billing.restore(), isComplete: true });
+    const ownedIds = await billing.restore();
+    return createOwnership(ownedIds ? { ownedIds, isComplete: true } : {});
   }
   const { productId, status } = await billing.buy(request.productId);
   return createOwnership({
@@ -41,26 +39,26 @@ export function useCheckout(): Checkout {
   const prices = useStorePrices();
   const verifyEntitlements = useVerifyEntitlements();
   const [lastAttempt, setLastAttempt] = useState<CheckoutAttempt | null>(null);
+  const attemptCountRef = useRef(0);
   const runningRequest = lastAttempt?.status === 'running' ? lastAttempt.request : null;
 
-  /** Does nothing if a newer request has replaced `request`. */
-  function updateAttempt(request: CheckoutRequest, changes: Partial<CheckoutAttempt>): void {
-    setLastAttempt((attempt) =>
-      attempt?.request === request ? { ...attempt, ...changes } : attempt,
-    );
-  }
-
-  async function completeRequest(request: CheckoutRequest): Promise<void> {
-    const { ownedIds } = await verifyEntitlements(() => callBilling(services.billing, request));
-    if (ownedIds.length > 0) services.haptics.playFeedback('success');
-    updateAttempt(request, { status: 'completed', ownedIds });
-  }
-
   function sendRequest(request: CheckoutRequest): void {
-    setLastAttempt({ request, status: 'running', ownedIds: [] });
+    const attemptNumber = ++attemptCountRef.current;
+
+    function reportAttempt(attempt: CheckoutAttempt): void {
+      if (attemptNumber === attemptCountRef.current) setLastAttempt(attempt);
+    }
+
+    async function completeRequest(): Promise<void> {
+      const ownership = await verifyEntitlements(() => callBilling(services.billing, request));
+      if (ownership.ownedIds.length > 0) services.haptics.playFeedback('success');
+      reportAttempt({ request, status: 'completed', ownership });
+    }
+
+    reportAttempt({ request, status: 'running' });
     // The timeout does not cancel completeRequest, so a late result is still applied.
-    applyBillingTimeout(completeRequest(request), services).catch(() =>
-      updateAttempt(request, { status: 'failed' }),
+    applyBillingTimeout(completeRequest(), services).catch(() =>
+      reportAttempt({ request, status: 'failed' }),
     );
   }
 

@@ -11,6 +11,16 @@ export function usePendingProductIds(): ProductId[] {
   return useStore(useStores().transientState, (state) => state.pendingProductIds);
 }
 
+export type PurchaseStatus = 'owned' | 'pending';
+
+/** Returns null if `productId` has not been bought. */
+export function usePurchaseStatus(productId: ProductId): PurchaseStatus | null {
+  const isOwned = useIsOwned(productId);
+  const isPending = usePendingProductIds().includes(productId);
+  if (isOwned) return 'owned';
+  return isPending ? 'pending' : null;
+}
+
 /**
  * Returns a function that runs `action` if `productId` is owned. Otherwise it opens the upgrade
  * sheet, which runs `action` after a purchase or restore.

@@ -7,8 +7,8 @@ export type Billing = {
   /** Omits the products that the store does not offer to this account. */
   getProducts: () => Promise<StoreProduct[]>;
   buy: (productId: ProductId) => Promise<Receipt>;
-  /** Returns every id that the account owns. It can prompt for sign-in. */
-  restore: () => Promise<ProductId[]>;
+  /** Returns every id that the account owns, or null if the user cancels the sign-in prompt. */
+  restore: () => Promise<ProductId[] | null>;
   /** Never prompts. While offline it can resolve to an incomplete answer. */
   getOwnership: () => Promise<Ownership>;
   /** Calls `listener` when a purchase changes outside `buy`, as on a late approval or a refund. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Checkout } from '../../hooks/checkout';
 import type { ProductId } from '../../lib/purchases/products';
 import { Button } from '../Button';
+import { getBuyAction } from './buyAction';
 import { PRODUCT_DESCRIPTIONS } from './productDescriptions';
 
 type Props = {
@@ -12,18 +13,7 @@ type Props = {
 };
 
 export function BuyButton({ checkout, productId, label }: Props): ReactNode {
-  const { name, color } = PRODUCT_DESCRIPTIONS[productId];
-  const price = checkout.getPrice(productId);
-  const priceSuffix = price ? ` for ${price}` : '';
-  const isBusy = price ? checkout.buyingProductId === productId : checkout.isLoading;
-  return (
-    <Button
-      label={label + priceSuffix}
-      accessibilityLabel={`Buy ${name}${priceSuffix}`}
-      color={color}
-      isBusy={isBusy}
-      isDisabled={!isBusy && (!price || checkout.isBusy)}
-      onPress={() => checkout.sendRequest({ type: 'buy', productId })}
-    />
-  );
+  const { price, ...buttonProps } = getBuyAction(checkout, productId);
+  const { color } = PRODUCT_DESCRIPTIONS[productId];
+  return <Button label={price ? `${label} for ${price}` : label} color={color} {...buttonProps} />;
 }

@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type StyleProp, View, type ViewStyle } from 'react-native';
 import type { Checkout } from '../../hooks/checkout';
 import { usePendingProductIds } from '../../hooks/entitlements';
 import type { ProductId } from '../../lib/purchases/products';
@@ -12,6 +12,7 @@ type Props = {
   checkout: Checkout;
   /** The products on offer. */
   productIds: readonly ProductId[];
+  style?: StyleProp<ViewStyle>;
 };
 
 /** "Standard, Birthdays and Call log". */
@@ -30,21 +31,25 @@ function createUnavailableNotice(onRetry: () => void): NoticeProps {
 }
 
 function getAttemptNotice({ lastAttempt, sendRequest }: Checkout): NoticeProps | null {
-  if (!lastAttempt || lastAttempt.status === 'running') return null;
-  const { request, status, ownedIds } = lastAttempt;
-  if (status === 'failed') return createUnavailableNotice(() => sendRequest({ ...request }));
+  if (lastAttempt?.status === 'failed') {
+    return createUnavailableNotice(() => sendRequest(lastAttempt.request));
+  }
+  if (lastAttempt?.status !== 'completed') return null;
 
-  const isRestore = request.type === 'restore';
+  const { ownedIds, isComplete } = lastAttempt.ownership;
   if (ownedIds.length > 0) {
     const names = formatProductNames(ownedIds);
-    const message = isRestore ? `Restored ${names}.` : `${names} is yours. Thank you!`;
+    const message =
+      lastAttempt.request.type === 'restore'
+        ? `Restored ${names}.`
+        : `${names} is yours. Thank you!`;
     return { icon: 'checkmark-circle', color: 'success', message };
   }
-  if (!isRestore) return null;
+  if (!isComplete) return null;
   return { icon: 'information-circle', message: 'Nothing to restore on this store account.' };
 }
 
-function getPriceNotice({ checkout, productIds }: Props): NoticeProps | null {
+function getPriceNotice(checkout: Checkout, productIds: readonly ProductId[]): NoticeProps | null {
   if (checkout.isLoading || productIds.some(checkout.getPrice)) return null;
   return createUnavailableNotice(checkout.reloadPrices);
 }
@@ -57,11 +62,11 @@ function getPendingNotice(pendingIds: ProductId[]): NoticeProps | null {
 }
 
 /** Reports the last request's outcome, or else missing prices, or else pending purchases. */
-export function CheckoutNotice({ checkout, productIds }: Props): ReactNode {
+export function CheckoutNotice({ checkout, productIds, style }: Props): ReactNode {
   const pendingIds = usePendingProductIds().filter((id) => productIds.includes(id));
   const notice =
     getAttemptNotice(checkout) ??
-    getPriceNotice({ checkout, productIds }) ??
+    getPriceNotice(checkout, productIds) ??
     getPendingNotice(pendingIds);
   const message = notice?.message;
 
@@ -69,5 +74,10 @@ export function CheckoutNotice({ checkout, productIds }: Props): ReactNode {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
-  return notice && <Notice {...notice} />;
+  if (!notice) return null;
+  return (
+    <View style={style}>
+      <Notice {...notice} />
+    </View>
+  );
 }
