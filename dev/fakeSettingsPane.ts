@@ -1,6 +1,18 @@
-// SCAFFOLD
+import type { PaneValues } from '../src/lib/settings/paneValues';
+import type { SettingsPane } from '../src/services/settingsPane';
 import type { FakeContext } from './scenario';
 
-export function createFakeSettingsPane(_context: FakeContext): null {
-  return null;
+type FakeSettingsPane = SettingsPane & {
+  /** Change these to simulate an edit in the system settings. */
+  values: PaneValues;
+};
+
+export function createFakeSettingsPane(_context: FakeContext): FakeSettingsPane {
+  const values: PaneValues = {};
+  return {
+    values,
+    readValues: (keys) =>
+      Object.fromEntries(Object.entries(values).filter(([key]) => keys.includes(key))),
+    writeValues: (newValues) => void Object.assign(values, newValues),
+  };
 }

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { RowGroup } from '../../components/RowGroup';
+import { useIsOwned } from '../../hooks/entitlements';
+import { useFormatters } from '../../hooks/locale';
+import { useSaveSettings, useSettings } from '../../hooks/settings';
+import {
+  BIRTHDAY_ADD_ON_NOTE,
+  formatLeadDays,
+  LEAD_DAY_COUNTS,
+  SETTING_LABELS,
+} from '../../lib/settings/options';
+import { NumberSelectRow } from './NumberSelectRow';
+
+export function BirthdaySettings(): ReactNode {
+  const settings = useSettings();
+  const saveSettings = useSaveSettings();
+  const { formatHour } = useFormatters();
+  const footer = useIsOwned('birthdays')
+    ? `Reminders arrive at ${formatHour(9)}.`
+    : BIRTHDAY_ADD_ON_NOTE;
+  return (
+    <RowGroup label="Birthdays" footer={footer}>
+      <NumberSelectRow
+        label={SETTING_LABELS.birthdayLeadDays}
+        note="How many days before a birthday? Choose 0 for the day itself."
+        columnCount={6}
+        options={LEAD_DAY_COUNTS}
+        formatValue={formatLeadDays}
+        formatCell={String}
+        value={settings.birthdayLeadDays}
+        onChange={(birthdayLeadDays) => saveSettings({ birthdayLeadDays })}
+      />
+    </RowGroup>
+  );
+}
