@@ -1,17 +1,24 @@
-import ICAL from 'ical.js';
-import { filterEventsInRange } from '../src/lib/calendar/occurrences';
-import type { DeviceCalendar, EventDetails, EventTiming } from '../src/lib/calendar/types';
-import {
-  addCalendarDays,
-  type CalendarDate,
-  countDaysBetween,
-  type DateRange,
-  toCalendarDate,
-  toInstant,
-  toLocalDate,
-} from '../src/lib/dates/calendarDate';
-import { getDayRange } from '../src/lib/dates/ranges';
+import { filterEventsInRange, getOccurrenceKey } from '../src/lib/calendar/occurrences';
+import type {
+  CalendarEvent,
+  DeviceCalendar,
+  EventDraft,
+  OccurrenceReference,
+} from '../src/lib/calendar/types';
+import { toInstant } from '../src/lib/dates/calendarDate';
+import { planSeriesDeletion, planSeriesUpdate } from '../src/lib/series/planWrites';
+import { createSchedule, toScheduleInstant } from '../src/lib/series/schedule';
+import type { Series, SeriesWrite } from '../src/lib/series/types';
+import { createTaskQueue } from '../src/lib/taskQueue';
 import type { CalendarService } from '../src/services/calendar';
+import { expandEvent, type FakeEvent, parseScenarioEvent } from './fakeCalendarEvents';
+import {
+  applyWrite,
+  type EventOverrides,
+  generateEventId,
+  getEventById,
+  getSeries,
+} from './fakeCalendarWrites';
 import { createFakePermission, type FakePermission } from './fakePermission';
 import { SAMPLE_CALENDARS } from './sampleData/calendar';
 import type { FakeContext } from './scenario';
@@ -40,89 +47,150 @@ export type CalendarScenario = {
   events?: ScenarioEvent[];
   /** Makes `listEvents` reject or never settle. */
   eventReadMode?: 'failing' | 'pending';
+  /** Makes `createEvent`, `updateEvent` and `deleteEvent` reject. */
+  isEventWriteFailing?: boolean;
+  /** True by default, as on iOS. It is false on Android. */
+  canChangeEventCalendar?: boolean;
 };
 
-function expandEvent(event: ScenarioEvent, range: DateRange): EventDetails[] {
-  const firstStart = event.allDay
-    ? toLocalDate(event.start as CalendarDate)
-    : new Date(event.start);
-  const starts = event.recurrenceRule ? [] : [firstStart];
-  if (event.recurrenceRule) {
-    const iterator = ICAL.Recur.fromString(event.recurrenceRule).iterator(
-      ICAL.Time.fromJSDate(firstStart, false),
-    );
-    for (
-      let time = iterator.next();
-      time && time.toJSDate().getTime() < toInstant(range.end);
-      time = iterator.next()
-    ) {
-      starts.push(time.toJSDate());
-    }
-  }
-  return starts.map((start) => {
-    const timing: EventTiming = event.allDay
-      ? {
-          allDay: true,
-          start: toCalendarDate(start),
-          end: addCalendarDays(
-            toCalendarDate(start),
-            countDaysBetween(event.start as CalendarDate, event.end as CalendarDate),
-          ),
-        }
-      : {
-          allDay: false,
-          start: start.getTime(),
-          end: start.getTime() + Date.parse(event.end) - firstStart.getTime(),
-        };
-    return {
-      ...timing,
-      id: event.id,
-      calendarId: event.calendarId,
-      title: event.title,
-      location: event.location ?? null,
-      notes: event.notes ?? null,
-      isRecurring: event.recurrenceRule !== undefined,
-      recurrenceRule: event.recurrenceRule ?? null,
-      alertOffsets: event.alertOffsets ?? [],
-    };
-  });
+const OVERRIDES_KEY = 'fake.eventOverrides';
+
+function findOccurrence(
+  events: FakeEvent[],
+  { id, start }: OccurrenceReference,
+): CalendarEvent | undefined {
+  return events
+    .filter((event) => event.id === id)
+    .flatMap((event) => expandEvent(event, toScheduleInstant(start)))
+    .find((occurrence) => occurrence.start === start);
 }
 
-export function createFakeCalendar({ scenario }: FakeContext): CalendarService & FakePermission {
+export function createFakeCalendar({
+  scenario,
+  storage,
+  clock,
+}: FakeContext): CalendarService & FakePermission {
   const permission = createFakePermission('calendar', scenario);
-  const listOccurrences = (range: DateRange): EventDetails[] => {
+  const enqueueWrite = createTaskQueue();
+  const scenarioTimeZone = clock.getTimeZone();
+  const parsedEvents = new Map<ScenarioEvent, FakeEvent>();
+
+  function listCalendars(): DeviceCalendar[] {
     permission.assertGranted();
-    return filterEventsInRange(
-      (scenario.events ?? []).flatMap((event) => expandEvent(event, range)),
-      range,
-    );
-  };
-  const rejectWrite = () => Promise.reject(new Error('SCAFFOLD'));
+    return (scenario.calendars ?? SAMPLE_CALENDARS).map((calendar, index) => ({
+      accountName: 'On this phone',
+      isPrimary: index === 0,
+      isBirthdayCalendar: false,
+      isHiddenBySystem: false,
+      ...calendar,
+    }));
+  }
+
+  function getParsedEvent(event: ScenarioEvent): FakeEvent {
+    const parsedEvent = parsedEvents.get(event) ?? parseScenarioEvent(event, scenarioTimeZone);
+    parsedEvents.set(event, parsedEvent);
+    return parsedEvent;
+  }
+
+  async function readOverrides(): Promise<EventOverrides> {
+    return JSON.parse((await storage.getItem(OVERRIDES_KEY)) ?? '{}');
+  }
+
+  async function readEvents(): Promise<FakeEvent[]> {
+    permission.assertGranted();
+    const overrides = new Map(Object.entries(await readOverrides()));
+    return (scenario.events ?? [])
+      .filter(({ id }) => !overrides.has(id))
+      .map(getParsedEvent)
+      .concat([...overrides.values()].filter((event) => event !== null));
+  }
+
+  function assertWritable(calendarId: string): void {
+    if (scenario.isEventWriteFailing) throw new Error('isEventWriteFailing is true');
+    if (!listCalendars().some(({ id, isWritable }) => id === calendarId && isWritable)) {
+      throw new Error(`calendarId ("${calendarId}") must identify a writable calendar`);
+    }
+  }
+
+  /** Applies the result of `planWrites` and resolves to the new id of `occurrence`. */
+  function writeSeries(
+    occurrence: OccurrenceReference,
+    changes: Partial<EventDraft>,
+    planWrites: (series: Series) => SeriesWrite[],
+  ): Promise<string> {
+    return enqueueWrite(async () => {
+      assertWritable(occurrence.calendarId);
+      const events = await readEvents();
+      if (!findOccurrence(events, occurrence)) {
+        throw new Error(`Occurrence "${getOccurrenceKey(occurrence)}" does not exist`);
+      }
+      const overrides = await readOverrides();
+      let occurrenceId = occurrence.id;
+      for (const write of planWrites(getSeries(events, occurrence.id))) {
+        const unusedId = generateEventId(overrides);
+        Object.assign(
+          overrides,
+          applyWrite(getEventById(events, write.id), write, changes, unusedId),
+        );
+        if (write.type === 'copy' && write.id === occurrence.id) occurrenceId = unusedId;
+      }
+      await storage.setItem(OVERRIDES_KEY, JSON.stringify(overrides));
+      return occurrenceId;
+    });
+  }
 
   return {
     ...permission,
-    canChangeEventCalendar: true,
-    listCalendars: async () => {
-      permission.assertGranted();
-      return (scenario.calendars ?? SAMPLE_CALENDARS).map((calendar, index) => ({
-        accountName: 'On this phone',
-        isPrimary: index === 0,
-        isBirthdayCalendar: false,
-        isHiddenBySystem: false,
-        ...calendar,
-      }));
-    },
+    canChangeEventCalendar: scenario.canChangeEventCalendar ?? true,
+    listCalendars: async () => listCalendars(),
     listEvents: async (range) => {
       if (scenario.eventReadMode === 'failing') throw new Error('eventReadMode is "failing"');
       if (scenario.eventReadMode === 'pending') await new Promise(() => undefined);
-      return listOccurrences(range);
+      const rangeEnd = toInstant(range.end);
+      const events = await readEvents();
+      return filterEventsInRange(
+        events.flatMap((event) => expandEvent(event, rangeEnd)),
+        range,
+      );
     },
-    getEventDetails: async ({ id, start }) =>
-      listOccurrences(getDayRange(typeof start === 'number' ? toCalendarDate(start) : start)).find(
-        (event) => event.id === id && event.start === start,
-      ) ?? null,
-    createEvent: rejectWrite,
-    updateEvent: rejectWrite,
-    deleteEvent: rejectWrite,
+    getEventDetails: async (reference) => {
+      const events = await readEvents();
+      const occurrence = findOccurrence(events, reference);
+      if (!occurrence) return null;
+      return {
+        ...occurrence,
+        recurrenceRule: getSeries(events, reference.id).master.schedule.rule,
+        alertOffsets: getEventById(events, reference.id).alertOffsets,
+      };
+    },
+    createEvent: ({ timing, recurrenceRule, alertOffset, ...content }) =>
+      enqueueWrite(async () => {
+        assertWritable(content.calendarId);
+        const overrides = await readOverrides();
+        const id = generateEventId(overrides);
+        overrides[id] = {
+          ...content,
+          id,
+          alertOffsets: alertOffset === null ? [] : [alertOffset],
+          schedule: createSchedule(timing, clock.getTimeZone(), recurrenceRule),
+        };
+        await storage.setItem(OVERRIDES_KEY, JSON.stringify(overrides));
+        return { id, calendarId: content.calendarId, start: timing.start };
+      }),
+    updateEvent: async (occurrence, changes, scope) => {
+      const { calendarId = occurrence.calendarId, timing } = changes;
+      assertWritable(calendarId);
+      if (calendarId !== occurrence.calendarId && scenario.canChangeEventCalendar === false) {
+        throw new Error('calendarId cannot change while canChangeEventCalendar is false');
+      }
+      const update = { occurrence, changes, scope, deviceTimeZone: clock.getTimeZone() };
+      const id = await writeSeries(occurrence, changes, (series) =>
+        planSeriesUpdate(series, update),
+      );
+      return { id, calendarId, start: timing?.start ?? occurrence.start };
+    },
+    deleteEvent: async (occurrence, scope) => {
+      await writeSeries(occurrence, {}, (series) => planSeriesDeletion(series, occurrence, scope));
+    },
   };
 }

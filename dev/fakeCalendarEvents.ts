@@ -1,0 +1,65 @@
+import type { CalendarEvent, EventDetails, EventTiming } from '../src/lib/calendar/types';
+import type { CalendarDate, Instant } from '../src/lib/dates/calendarDate';
+import { listOccurrenceStarts } from '../src/lib/series/expandSchedule';
+import {
+  createSchedule,
+  getOccurrenceTiming,
+  isRecurringSchedule,
+} from '../src/lib/series/schedule';
+import type { StoredEvent } from '../src/lib/series/types';
+import { MILLISECONDS_PER_DAY } from '../src/lib/series/wallTime';
+import type { ScenarioEvent } from './fakeCalendar';
+
+/** A single event, the master of a series or an exception. It is immutable and serializable. */
+export type FakeEvent = StoredEvent &
+  Pick<EventDetails, 'calendarId' | 'title' | 'location' | 'notes' | 'alertOffsets'> & {
+    /** Set on an exception: the occurrence that it replaces. */
+    original?: { masterId: string; start: Instant };
+  };
+
+/** A series is expanded this far past the requested end, so that paging reuses the result. */
+const EXPANSION_MARGIN = 90 * MILLISECONDS_PER_DAY;
+
+const expansionCache = new WeakMap<FakeEvent, { end: Instant; occurrences: CalendarEvent[] }>();
+
+export function parseScenarioEvent(event: ScenarioEvent, timeZone: string): FakeEvent {
+  const timing: EventTiming = event.allDay
+    ? { allDay: true, start: event.start as CalendarDate, end: event.end as CalendarDate }
+    : { allDay: false, start: Date.parse(event.start), end: Date.parse(event.end) };
+  return {
+    id: event.id,
+    calendarId: event.calendarId,
+    title: event.title,
+    location: event.location ?? null,
+    notes: event.notes ?? null,
+    alertOffsets: event.alertOffsets ?? [],
+    schedule: createSchedule(timing, timeZone, event.recurrenceRule),
+  };
+}
+
+function createOccurrence(event: FakeEvent, start: Instant): CalendarEvent {
+  const { id, calendarId, title, location, notes, schedule, original } = event;
+  const isRecurring = isRecurringSchedule(schedule) || original !== undefined;
+  return {
+    id,
+    calendarId,
+    title,
+    location,
+    notes,
+    isRecurring,
+    ...getOccurrenceTiming(schedule, start),
+  };
+}
+
+/** Returns the occurrences of `event` that start up to `minimumEnd`, and possibly later ones. */
+export function expandEvent(event: FakeEvent, minimumEnd: Instant): CalendarEvent[] {
+  const cached = expansionCache.get(event);
+  if (cached && cached.end >= minimumEnd + MILLISECONDS_PER_DAY) return cached.occurrences;
+
+  const isRecurring = isRecurringSchedule(event.schedule);
+  const end = isRecurring ? minimumEnd + EXPANSION_MARGIN : Infinity;
+  const starts = isRecurring ? listOccurrenceStarts(event.schedule, end) : [event.schedule.start];
+  const occurrences = starts.map((start) => createOccurrence(event, start));
+  expansionCache.set(event, { end, occurrences });
+  return occurrences;
+}

@@ -1,0 +1,87 @@
+import type { Instant } from '../dates/calendarDate';
+import { listRuleStarts } from './expandSchedule';
+import { formatDateValue, formatRuleParts, getUntilInstant, parseRuleParts } from './ruleParts';
+import type { Schedule } from './schedule';
+import {
+  fromWallTime,
+  getEpochDay,
+  MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_SECOND,
+  toWallTime,
+} from './wallTime';
+
+type RuleSegment = Pick<Schedule, 'start' | 'rule'>;
+
+/** Splits DTSTART and RRULE. A side on which they generate no start is absent. */
+function splitRule(
+  schedule: Schedule,
+  splitStart: Instant,
+): { past?: RuleSegment; future?: RuleSegment } {
+  const { start, rule, timeZone, allDay } = schedule;
+  if (start >= splitStart) return { future: { start, rule } };
+  if (rule === null) return { past: { start, rule } };
+
+  const parts = parseRuleParts(rule);
+  const splitWallTime = toWallTime(splitStart, timeZone);
+  const pastStarts = listRuleStarts(schedule, { before: splitWallTime });
+  const futureCount = Number(parts.COUNT ?? Infinity) - pastStarts.length;
+  if (futureCount <= 0 || getUntilInstant(parts, timeZone) < splitStart) {
+    return { past: { start, rule } };
+  }
+
+  let futureStart = splitStart;
+  // An RDATE cannot become DTSTART, from which the rule takes its time and phase.
+  if (schedule.addedStarts.includes(splitStart)) {
+    const nextStart = listRuleStarts(schedule, { maxCount: pastStarts.length + 1 })[
+      pastStarts.length
+    ];
+    if (nextStart === undefined) return { past: { start, rule } };
+    futureStart = fromWallTime(nextStart, timeZone);
+  }
+
+  if (parts.COUNT) {
+    return {
+      past: { start, rule: formatRuleParts({ ...parts, COUNT: String(pastStarts.length) }) },
+      future: {
+        start: futureStart,
+        rule: formatRuleParts({ ...parts, COUNT: String(futureCount) }),
+      },
+    };
+  }
+  // Calendar apps display UNTIL as a date, so it is on the previous day where possible.
+  const previousDayEnd =
+    getEpochDay(splitWallTime) * MILLISECONDS_PER_DAY - MILLISECONDS_PER_SECOND;
+  const until = fromWallTime(Math.max(previousDayEnd, ...pastStarts.slice(-1)), timeZone);
+  return {
+    past: { start, rule: formatRuleParts({ ...parts, UNTIL: formatDateValue(until, allDay) }) },
+    future: { start: futureStart, rule },
+  };
+}
+
+/**
+ * Partitions `schedule` into the occurrences before `splitStart` and those from it on.
+ * `past` is null if `splitStart` is the first start.
+ */
+export function splitSchedule(
+  schedule: Schedule,
+  splitStart: Instant,
+): { past: Schedule | null; future: Schedule } {
+  const segments = splitRule(schedule, splitStart);
+
+  function createSide(
+    segment: RuleSegment | undefined,
+    containsStart: (start: Instant) => boolean,
+  ): Schedule {
+    const addedStarts = schedule.addedStarts.filter(containsStart);
+    return {
+      ...schedule,
+      ...(segment ?? { start: Math.min(splitStart, ...addedStarts), rule: null }),
+      addedStarts,
+      excludedStarts: schedule.excludedStarts.filter(containsStart),
+    };
+  }
+
+  const past = createSide(segments.past, (start) => start < splitStart);
+  const future = createSide(segments.future, (start) => start >= splitStart);
+  return { past: past.start < splitStart ? past : null, future };
+}
