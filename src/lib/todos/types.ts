@@ -1,3 +1,4 @@
+import type { DeviceCalendar } from '../calendar/types';
 import type { CalendarDate, Instant } from '../dates/calendarDate';
 
 export const TODO_PRIORITIES = ['none', 'low', 'medium', 'high'] as const;
@@ -20,3 +21,13 @@ export type Todo = {
 };
 
 export type TodoDraft = Omit<Todo, 'id' | 'completed' | 'completedAt'>;
+
+export type TodoFields = Omit<Todo, 'id'>;
+
+export type TodoDue = NonNullable<Todo['due']>;
+
+/** A reminder list, an event calendar or the built-in list. */
+export type TodoCalendar = Pick<
+  DeviceCalendar,
+  'id' | 'title' | 'color' | 'accountName' | 'isWritable' | 'isPrimary'
+>;

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { getTodoContact } from '../../lib/todos/contact';
+import type { Todo } from '../../lib/todos/types';
+import type { RootNavigation } from '../../navigation/types';
+import { sizes, spacing } from '../../theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { PriorityFlag } from './PriorityFlag';
+import { useTodoAppearance } from './todoAppearance';
+import { TodoCallButton } from './TodoCallButton';
+import { TodoCheckbox } from './TodoCheckbox';
+
+type Props = AccessibilityProps & { todo: Todo };
+
+/** A row for a `RowGroup` or `GroupedList`. It completes, opens and dials `todo` by itself. */
+export const TodoRow = memo(function TodoRow({ todo, ...accessibilityProps }: Props): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
+  const { calendar, statusColor, statusText, accessibilityLabel } = useTodoAppearance(todo);
+  const contact = getTodoContact(todo);
+  const detailText = contact?.name ?? calendar?.title;
+
+  return (
+    <View style={styles.row}>
+      <TodoCheckbox key={todo.id} todo={todo} calendar={calendar} />
+      <Touchable
+        aria-label={accessibilityLabel}
+        onPress={() => navigation.navigate('TodoEditor', { todoId: todo.id })}
+        style={styles.content}
+        {...accessibilityProps}
+      >
+        <View style={styles.texts}>
+          <Text
+            variant="rowTitle"
+            color={todo.completed ? 'secondary' : 'text'}
+            numberOfLines={2}
+            style={todo.completed && styles.completedTitle}
+          >
+            {todo.title}
+          </Text>
+          {statusText || detailText ? (
+            <Text variant="secondary" color="secondary" numberOfLines={2}>
+              <Text variant="secondary" color={statusColor} isTabular>
+                {statusText}
+              </Text>
+              {statusText && detailText ? ' · ' : null}
+              {contact && <Icon name="person" size={11} color="secondary" />}
+              {contact && '\u00a0'}
+              <Text variant="secondary" color="secondary">
+                {detailText}
+              </Text>
+            </Text>
+          ) : null}
+        </View>
+        {!todo.completed && <PriorityFlag priority={todo.priority} />}
+      </Touchable>
+      {contact && !todo.completed && <TodoCallButton contact={contact} todoId={todo.id} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: sizes.rowInset,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1, gap: 1 },
+  completedTitle: { textDecorationLine: 'line-through' },
+});

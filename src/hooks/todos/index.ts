@@ -1,0 +1,4 @@
+export { useIsTodoAccessGranted, useTodoPermission } from './todoAccess';
+export { useDefaultTodoCalendar, useTodoCalendars } from './todoCalendars';
+export { useCreateTodo, useDeleteTodo, useSetTodoCompleted, useUpdateTodo } from './todoMutations';
+export { useTodos, useTodosDueOn } from './todoQueries';
