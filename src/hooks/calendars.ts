@@ -41,3 +41,13 @@ export function useVisibleCalendars(): DeviceCalendar[] {
     [calendars, hiddenCalendarIds],
   );
 }
+
+export function useSetCalendarVisibility(): (calendarId: string, isVisible: boolean) => void {
+  const { calendarPreferences } = useStores();
+  const savePreferences = useSaveCalendarPreferences();
+  return (calendarId, isVisible) => {
+    const { hiddenCalendarIds } = calendarPreferences.getState();
+    const otherIds = hiddenCalendarIds.filter((id) => id !== calendarId);
+    savePreferences({ hiddenCalendarIds: isVisible ? otherIds : [...otherIds, calendarId] });
+  };
+}

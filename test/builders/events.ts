@@ -1,9 +1,11 @@
 import type { ScenarioEvent } from '../../dev/fakeCalendar';
+import type { EventTiming } from '../../src/lib/calendar/types';
 import {
   addCalendarDays,
   type CalendarDate,
   MILLISECONDS_PER_MINUTE,
 } from '../../src/lib/dates/calendarDate';
+import type { TimedEventTiming } from '../../src/lib/events/timing';
 
 type TimedEventOptions = Partial<ScenarioEvent> & { durationMinutes?: number };
 type AllDayEventOptions = Partial<ScenarioEvent> & { dayCount?: number };
@@ -42,4 +44,17 @@ export function buildAllDayEvent(
     allDay: true,
     ...overrides,
   };
+}
+
+/** Both arguments are local times such as `2026-03-09T09:00`. */
+export function buildTiming(localStart: string, localEnd = localStart): TimedEventTiming {
+  return {
+    allDay: false,
+    start: new Date(localStart).getTime(),
+    end: new Date(localEnd).getTime(),
+  };
+}
+
+export function buildAllDayTiming(date: CalendarDate, dayCount = 1): EventTiming {
+  return { allDay: true, start: date, end: addCalendarDays(date, dayCount) };
 }

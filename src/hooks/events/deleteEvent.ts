@@ -1,24 +1,23 @@
 import { getEventTitle, toOccurrenceReference } from '../../lib/calendar/occurrences';
 import type { CalendarEvent, RecurrenceScope } from '../../lib/calendar/types';
-import { useConfirm, useShowError } from '../dialogs';
+import { useConfirm } from '../dialogs';
 import { useEventWrites } from './eventWrites';
 import { useRequestScope } from './recurrenceScope';
-import { useDescribeWriteFailure } from './writeFailure';
+import { useReportWriteFailure } from './writeFailure';
 
 /** Returns a function that asks first, deletes `event` and resolves to whether it was deleted. */
 export function useDeleteEvent(): (event: CalendarEvent) => Promise<boolean> {
   const { deleteEvent } = useEventWrites();
   const confirmAction = useConfirm();
   const requestScope = useRequestScope();
-  const describeWriteFailure = useDescribeWriteFailure();
-  const showError = useShowError();
+  const reportWriteFailure = useReportWriteFailure();
 
   async function confirmDeletion(event: CalendarEvent): Promise<RecurrenceScope | null> {
     const quotedTitle = `“${getEventTitle(event)}”`;
     if (event.isRecurring) {
       return requestScope({
         title: 'Delete repeating event?',
-        message: `Delete ${quotedTitle} just this once, or from here on? Earlier ones stay.`,
+        message: `Delete ${quotedTitle} just this once, or from here on? Earlier events stay.`,
         isDestructive: true,
       });
     }
@@ -37,8 +36,8 @@ export function useDeleteEvent(): (event: CalendarEvent) => Promise<boolean> {
     try {
       await deleteEvent(occurrence, scope);
       return true;
-    } catch {
-      showError('Couldn’t delete the event', await describeWriteFailure(occurrence));
+    } catch (error) {
+      await reportWriteFailure('Couldn’t delete the event', occurrence, error);
       return false;
     }
   };

@@ -1,8 +1,4 @@
-import {
-  type FetchQueryOptions,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type FetchQueryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { EventDetails, OccurrenceReference } from '../../lib/calendar/types';
 import type { CalendarService } from '../../services/calendar';
 import { useServices } from '../../services/services';

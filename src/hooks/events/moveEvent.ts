@@ -8,12 +8,11 @@ import type {
 } from '../../lib/calendar/types';
 import { isSameTiming, toEventTiming } from '../../lib/events/timing';
 import { useStores } from '../../store/stores';
-import { useShowError } from '../dialogs';
 import { useRequireProduct } from '../entitlements';
 import { useShowSnackbar } from '../snackbar';
 import { useEventWrites } from './eventWrites';
 import { useRequestScope } from './recurrenceScope';
-import { useDescribeWriteFailure } from './writeFailure';
+import { useReportWriteFailure } from './writeFailure';
 
 type WriteTiming = (
   occurrence: OccurrenceReference,
@@ -24,18 +23,13 @@ type WriteTiming = (
 /** Returns a function that writes `timing`. It reports a failure and then resolves to null. */
 function useWriteTiming(): WriteTiming {
   const { updateEvent } = useEventWrites();
-  const describeWriteFailure = useDescribeWriteFailure();
-  const showError = useShowError();
+  const reportWriteFailure = useReportWriteFailure();
   return useCallback(
-    async (occurrence, timing, scope) => {
-      try {
-        return await updateEvent(occurrence, { timing }, scope);
-      } catch {
-        showError('Couldn’t move the event', await describeWriteFailure(occurrence));
-        return null;
-      }
-    },
-    [updateEvent, describeWriteFailure, showError],
+    (occurrence, timing, scope) =>
+      updateEvent(occurrence, { timing }, scope).catch((error) =>
+        reportWriteFailure('Couldn’t move the event', occurrence, error),
+      ),
+    [updateEvent, reportWriteFailure],
   );
 }
 

@@ -17,10 +17,7 @@ const DEFAULT_DURATION_MS = MINUTES_PER_HOUR * MILLISECONDS_PER_MINUTE;
  * Returns one hour on `date`. It starts at 09:00, or, if `date` contains `now`, at the next full
  * hour but no later than 23:00.
  */
-export function getDefaultEventTiming(
-  date: CalendarDate,
-  now: Instant,
-): TimedEventTiming {
+export function getDefaultEventTiming(date: CalendarDate, now: Instant): TimedEventTiming {
   const nextHour = Math.floor(getMinuteOfDay(now) / MINUTES_PER_HOUR) + 1;
   const isToday = date === toCalendarDate(now);
   const startHour = isToday ? Math.min(nextHour, LAST_START_HOUR) : DEFAULT_START_HOUR;

@@ -9,7 +9,7 @@ const LINK = new RegExp(
   'gi',
 );
 
-const SENTENCE_PUNCTUATION = '.,;:!?\'’”]';
+const SENTENCE_PUNCTUATION = ".,;:!?'’”]";
 
 export type TextSegment = { text: string; url: string | null };
 
@@ -19,7 +19,7 @@ export function isUrl(text: string): boolean {
 }
 
 /** Adds the scheme that an `address` starting with `www.` lacks. */
-export function toAbsoluteUrl(address: string): string {
+function toAbsoluteUrl(address: string): string {
   return address.trim().replace(/^(?=www\.)/i, 'https://');
 }
 
@@ -29,6 +29,13 @@ function trimTrailingPunctuation(address: string): string {
   let length = address.length;
   while (punctuation.includes(address.charAt(length - 1))) length -= 1;
   return address.slice(0, length);
+}
+
+/** Returns `location` if it is a URL, otherwise the first web address in it, or null. */
+export function findLocationUrl(location: string): string | null {
+  if (isUrl(location)) return toAbsoluteUrl(location);
+  const [webAddress] = WEB_ADDRESS.exec(location) ?? [];
+  return webAddress ? toAbsoluteUrl(trimTrailingPunctuation(webAddress)) : null;
 }
 
 function toLinkSegment([text, webAddress, emailAddress]: RegExpExecArray): TextSegment {

@@ -23,12 +23,12 @@ export function toEventDraft(event: EventDetails): EventDraft {
 export function toTripValues(
   event: CalendarEvent,
   now: Instant,
-): Partial<Pick<Trip, 'date' | 'toPlace' | 'notes'>> {
+): Pick<Trip, 'date' | 'toPlace' | 'notes'> {
   const location = trimToNull(event.location);
   return {
     date: event.allDay ? toInstant(event.start, getMinuteOfDay(now)) : event.start,
     // iOS separates a place's name from its address with a line break.
-    toPlace: location && !isUrl(location) ? location.replaceAll('\n', ', ') : undefined,
+    toPlace: location && !isUrl(location) ? location.replaceAll('\n', ', ') : '',
     notes: trimToNull(event.title),
   };
 }

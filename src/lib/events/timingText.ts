@@ -9,7 +9,7 @@ import {
 } from '../dates/calendarDate';
 import type { Formatters } from '../locale/formatters';
 import { joinDetails } from '../text';
-import { getFirstDate, getLastDate } from './timing';
+import { getFirstDate, getLastDate, type TimedEventTiming } from './timing';
 
 type TimingText = {
   /** One line for an event within a day; otherwise one for its start and one for its end. */
@@ -31,6 +31,13 @@ export function describeDuration(minuteCount: number, { formatCount }: Formatter
     .join(' ');
 }
 
+export function describeTimeRange(
+  { start, end }: TimedEventTiming,
+  { formatTime }: Formatters,
+): string {
+  return start === end ? formatTime(start) : `${formatTime(start)}–${formatTime(end)}`;
+}
+
 export function describeTiming(timing: EventTiming, formatters: Formatters): TimingText {
   const { formatCount, formatDate, formatTime } = formatters;
   const firstDateText = formatDate(getFirstDate(timing), 'full');
@@ -48,8 +55,8 @@ export function describeTiming(timing: EventTiming, formatters: Formatters): Tim
   const { start, end } = timing;
   const duration = describeDuration((end - start) / MILLISECONDS_PER_MINUTE, formatters);
   if (isWithinOneDay) {
-    const times = start === end ? formatTime(start) : `${formatTime(start)}–${formatTime(end)}`;
-    return { dateLines: [firstDateText], summary: joinDetails([times, duration]) };
+    const timeRange = describeTimeRange(timing, formatters);
+    return { dateLines: [firstDateText], summary: joinDetails([timeRange, duration]) };
   }
   const formatDateTime = (instant: Instant): string =>
     `${formatDate(toCalendarDate(instant), 'full')} at ${formatTime(instant)}`;

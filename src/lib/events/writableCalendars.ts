@@ -15,7 +15,9 @@ export function findDefaultCalendar(
 ): DeviceCalendar | null {
   const writableCalendars = filterWritableCalendars(calendars);
   const candidates = [
-    ...preferredIds.flatMap((preferredId) => writableCalendars.filter(({ id }) => id === preferredId)),
+    ...preferredIds.flatMap((preferredId) =>
+      writableCalendars.filter(({ id }) => id === preferredId),
+    ),
     ...writableCalendars.filter(({ isPrimary }) => isPrimary),
     ...writableCalendars,
   ];

@@ -1,0 +1,45 @@
+import type { EventTiming } from '../calendar/types';
+import { getDateParts } from '../dates/calendarDate';
+import type { Formatters } from '../locale/formatters';
+import { describeRule } from '../recurrence/describeRule';
+import {
+  getPattern,
+  type RecurrenceValues,
+  toRule,
+  validateRecurrence,
+} from '../recurrence/recurrenceValues';
+import { getFirstOccurrenceTiming } from './eventForm';
+import { getFirstDate } from './timing';
+
+const DAYS_IN_SHORTEST_MONTH = 28;
+
+/** Returns a sentence about an effect of `recurrence` that its fields do not show, or null. */
+function describeSideEffect(
+  recurrence: RecurrenceValues,
+  timing: EventTiming,
+  { formatDate }: Formatters,
+): string | null {
+  const startDate = getFirstDate(timing);
+  const firstDate = getFirstDate(getFirstOccurrenceTiming(timing, recurrence));
+  const frequency = getPattern(recurrence)?.frequency;
+  if (firstDate !== startDate) return `Next on ${formatDate(firstDate, 'longWeekdayDayMonth')}.`;
+  if (frequency === 'MONTHLY' && getDateParts(startDate).day > DAYS_IN_SHORTEST_MONTH) {
+    return 'Months without that day are skipped.';
+  }
+  return frequency === 'YEARLY' && startDate.endsWith('-02-29') ? 'In leap years only.' : null;
+}
+
+/** Restates the editor's repeat fields. Returns undefined without a rule or with an invalid number. */
+export function describeRepeat(
+  recurrence: RecurrenceValues,
+  timing: EventTiming,
+  formatters: Formatters,
+): string | undefined {
+  const errors = validateRecurrence(recurrence, timing);
+  const rule = toRule(recurrence, timing);
+  if (!rule || errors.includes('invalidInterval') || errors.includes('invalidCount'))
+    return undefined;
+  const sentence = `${describeRule(rule, timing, formatters)}.`;
+  const sideEffect = describeSideEffect(recurrence, timing, formatters);
+  return sideEffect ? `${sentence} ${sideEffect}` : sentence;
+}
