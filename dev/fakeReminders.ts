@@ -1,21 +1,23 @@
-import type { TodoCalendar } from '../src/lib/todos/types';
+import type { DeviceCalendar } from '../src/lib/calendar/types';
 import type { Reminder, ReminderService } from '../src/services/todos';
 import type { FakePermission } from './fakePermission';
 
 export type RemindersScenario = {
   /** Each entry overrides the fields of the default list. */
-  reminderLists?: Partial<TodoCalendar>[];
+  reminderLists?: Partial<DeviceCalendar>[];
   reminders?: Reminder[];
   failingReminderMethods?: (keyof ReminderService)[];
 };
 
-const DEFAULT_LIST: TodoCalendar = {
+const DEFAULT_LIST: DeviceCalendar = {
   id: 'reminders',
   title: 'Reminders',
   color: '#1BADF8',
   accountName: 'iCloud',
   isWritable: true,
   isPrimary: false,
+  isBirthdayCalendar: false,
+  isHiddenBySystem: false,
 };
 
 /** An in-memory reminders store. Reloading the preview resets it. */
@@ -33,7 +35,7 @@ export function createFakeReminders(
     }
   }
 
-  function getLists(): TodoCalendar[] {
+  function getLists(): DeviceCalendar[] {
     return scenario.reminderLists?.map((list) => ({ ...DEFAULT_LIST, ...list })) ?? [DEFAULT_LIST];
   }
 

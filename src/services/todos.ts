@@ -1,4 +1,5 @@
-import type { Todo, TodoCalendar, TodoFields } from '../lib/todos/types';
+import type { DeviceCalendar } from '../lib/calendar/types';
+import type { Todo, TodoFields } from '../lib/todos/types';
 import type { PermissionService } from './system';
 
 /** The part of a to-do that the device's reminders store can hold. */
@@ -11,7 +12,7 @@ export type ReminderChanges = Partial<Omit<Reminder, 'id' | 'calendarId'>>;
  * timed reminder, so the app schedules no notification for it.
  */
 export type ReminderService = {
-  listCalendars: () => Promise<TodoCalendar[]>;
+  listCalendars: () => Promise<DeviceCalendar[]>;
   listReminders: () => Promise<Reminder[]>;
   createReminder: (fields: Omit<Reminder, 'id'>) => Promise<Reminder>;
   /** Writes only the fields in `changes`. */

@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
 import { useSetTodoCompleted } from '../../hooks/todos';
-import type { Todo, TodoCalendar } from '../../lib/todos/types';
+import type { DeviceCalendar } from '../../lib/calendar/types';
+import type { Todo } from '../../lib/todos/types';
 import { radius, sizes, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 const CIRCLE_SIZE = 22;
 
-type Props = { todo: Todo; calendar: TodoCalendar | undefined };
+type Props = { todo: Todo; calendar: DeviceCalendar | undefined };
 
 /** In a recycled row, give it `todo.id` as its key, so that only a state change animates. */
 export function TodoCheckbox({ todo, calendar }: Props): ReactNode {

@@ -12,6 +12,7 @@ import { PriorityFlag } from './PriorityFlag';
 import { useTodoAppearance } from './todoAppearance';
 import { TodoCallButton } from './TodoCallButton';
 import { TodoCheckbox } from './TodoCheckbox';
+import { TodoTitle } from './TodoTitle';
 
 type Props = AccessibilityProps & { todo: Todo };
 
@@ -32,14 +33,7 @@ export const TodoRow = memo(function TodoRow({ todo, ...accessibilityProps }: Pr
         {...accessibilityProps}
       >
         <View style={styles.texts}>
-          <Text
-            variant="rowTitle"
-            color={todo.completed ? 'secondary' : 'text'}
-            numberOfLines={2}
-            style={todo.completed && styles.completedTitle}
-          >
-            {todo.title}
-          </Text>
+          <TodoTitle todo={todo} variant="rowTitle" numberOfLines={2} />
           {statusText || detailText ? (
             <Text variant="secondary" color="secondary" numberOfLines={2}>
               <Text variant="secondary" color={statusColor} isTabular>
@@ -73,5 +67,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1, gap: 1 },
-  completedTitle: { textDecorationLine: 'line-through' },
 });

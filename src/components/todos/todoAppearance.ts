@@ -4,7 +4,8 @@ import { useFormatters } from '../../hooks/locale';
 import { useTodoCalendars } from '../../hooks/todos';
 import { type DueStatus, getDueStatus } from '../../lib/todos/due';
 import { formatTodoStatus, PRIORITY_LABELS } from '../../lib/todos/labels';
-import type { Todo, TodoCalendar } from '../../lib/todos/types';
+import type { DeviceCalendar } from '../../lib/calendar/types';
+import type { Todo } from '../../lib/todos/types';
 import { useStores } from '../../store/stores';
 import type { ColorName } from '../../theme';
 
@@ -17,7 +18,7 @@ const STATUS_COLORS: Record<DueStatus, ColorName> = {
 
 type TodoAppearance = {
   /** Undefined if the calendar no longer exists or cannot be read. */
-  calendar: TodoCalendar | undefined;
+  calendar: DeviceCalendar | undefined;
   status: DueStatus;
   statusColor: ColorName;
   statusText: string | null;

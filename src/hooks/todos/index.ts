@@ -1,3 +1,4 @@
+export { useOpenTodoIds } from './openTodoIds';
 export { useIsTodoAccessGranted, useTodoPermission } from './todoAccess';
 export { useDefaultTodoCalendar, useTodoCalendars } from './todoCalendars';
 export { useCreateTodo, useDeleteTodo, useSetTodoCompleted, useUpdateTodo } from './todoMutations';

@@ -1,7 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { createBuiltInCalendar, findDefaultTodoCalendar } from '../../lib/todos/calendars';
-import type { TodoCalendar } from '../../lib/todos/types';
+import { findDefaultCalendar } from '../../lib/events/writableCalendars';
+import { createBuiltInCalendar } from '../../lib/todos/calendars';
+import type { DeviceCalendar } from '../../lib/calendar/types';
 import { useServices } from '../../services/services';
 import { useTheme } from '../../theme';
 import { useCalendarPermission, useCalendarPreferences, useCalendars } from '../calendars';
@@ -9,7 +10,7 @@ import { DEVICE_QUERY_KEY } from '../queryClient';
 import { useIsTodoAccessGranted } from './todoAccess';
 
 type TodoCalendarsQuery = {
-  data: TodoCalendar[] | undefined;
+  data: DeviceCalendar[] | undefined;
   isError: boolean;
   refetch: () => unknown;
 };
@@ -48,7 +49,7 @@ export function useTodoCalendars(): TodoCalendarsQuery {
 }
 
 /** Returns the calendar for a new to-do; null while loading or if no calendar is writable. */
-export function useDefaultTodoCalendar(): TodoCalendar | null {
+export function useDefaultTodoCalendar(): DeviceCalendar | null {
   const { data: calendars = [] } = useTodoCalendars();
-  return findDefaultTodoCalendar(calendars, useCalendarPreferences().defaultTodoCalendarId);
+  return findDefaultCalendar(calendars, [useCalendarPreferences().defaultTodoCalendarId]);
 }

@@ -1,29 +1,29 @@
-import type { TodoCalendar } from './types';
+import type { DeviceCalendar } from '../calendar/types';
+import { filterWritableCalendars } from '../events/writableCalendars';
+import type { Todo } from './types';
 
 /** The list that needs no device calendar, for to-dos that are stored in SQLite. */
-export const BUILT_IN_CALENDAR_ID = 'sennight';
-
-export function createBuiltInCalendar(color: string): TodoCalendar {
+export function createBuiltInCalendar(color: string): DeviceCalendar {
   return {
-    id: BUILT_IN_CALENDAR_ID,
+    id: 'sennight',
     title: 'General',
     color,
     accountName: 'Sennight',
     isWritable: true,
     isPrimary: false,
+    isBirthdayCalendar: false,
+    isHiddenBySystem: false,
   };
 }
 
-/** Returns the writable calendar with `preferredId`, else the primary one, else the first. */
-export function findDefaultTodoCalendar(
-  calendars: readonly TodoCalendar[],
-  preferredId: string | null,
-): TodoCalendar | null {
-  const writableCalendars = calendars.filter(({ isWritable }) => isWritable);
-  return (
-    writableCalendars.find(({ id }) => id === preferredId) ??
-    writableCalendars.find(({ isPrimary }) => isPrimary) ??
-    writableCalendars[0] ??
-    null
-  );
+/** Returns the calendars that hold to-dos, followed by the others that can. */
+export function listFilterCalendars(
+  calendars: readonly DeviceCalendar[],
+  todos: readonly Todo[],
+): DeviceCalendar[] {
+  const usedIds = new Set(todos.map(({ calendarId }) => calendarId));
+  return [
+    ...calendars.filter(({ id }) => usedIds.has(id)),
+    ...filterWritableCalendars(calendars).filter(({ id }) => !usedIds.has(id)),
+  ];
 }

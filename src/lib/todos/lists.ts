@@ -57,3 +57,7 @@ export function countOverdueBeforeWeek(
   if (!containsDate(week, today)) return 0;
   return countOpenTodos(todos.filter(({ due }) => due !== null && getDueDate(due) < week.start));
 }
+
+export function getTodoId({ id }: Todo): string {
+  return id;
+}

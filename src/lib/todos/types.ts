@@ -1,4 +1,3 @@
-import type { DeviceCalendar } from '../calendar/types';
 import type { CalendarDate, Instant } from '../dates/calendarDate';
 
 export const TODO_PRIORITIES = ['none', 'low', 'medium', 'high'] as const;
@@ -25,9 +24,3 @@ export type TodoDraft = Omit<Todo, 'id' | 'completed' | 'completedAt'>;
 export type TodoFields = Omit<Todo, 'id'>;
 
 export type TodoDue = NonNullable<Todo['due']>;
-
-/** A reminder list, an event calendar or the built-in list. */
-export type TodoCalendar = Pick<
-  DeviceCalendar,
-  'id' | 'title' | 'color' | 'accountName' | 'isWritable' | 'isPrimary'
->;
