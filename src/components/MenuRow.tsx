@@ -7,6 +7,7 @@ import { FormRow } from './form/FormRow';
 import { Icon, type IconName } from './Icon';
 import { LockBadge } from './purchases/LockBadge';
 import { PRODUCT_DESCRIPTIONS } from './purchases/productDescriptions';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -41,7 +42,12 @@ export function MenuRow({
       accessibilityHint={missingProductId && `Needs ${PRODUCT_DESCRIPTIONS[missingProductId].name}`}
       onPress={() => onPress()}
     >
-      <FormRow leading={iconTile} label={label} value={value} chevron="forward">
+      <FormRow leading={iconTile} label={label} chevron="forward">
+        {value ? (
+          <Text variant="field" color="secondary" style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
         {missingProductId && <LockBadge productId={missingProductId} />}
       </FormRow>
     </Touchable>
@@ -58,4 +64,5 @@ const styles = StyleSheet.create({
     marginRight: spacing.xs,
     borderRadius: radius.sm,
   },
+  value: { flexShrink: 0 },
 });

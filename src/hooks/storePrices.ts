@@ -13,13 +13,16 @@ export type StorePrices = {
 
 export function useStorePrices(): StorePrices {
   const services = useServices();
-  const { data, isFetching, refetch } = useQuery({
+  const { data, isError, isFetching, refetch } = useQuery({
     queryKey: [DEVICE_QUERY_KEY, 'storeProducts'],
     queryFn: () => applyBillingTimeout(services.billing.getProducts(), services),
+    // Each mount asks again, so that an unreachable store is reported.
+    staleTime: 0,
   });
+  const products = isError ? undefined : data;
   return {
     isLoading: isFetching,
-    getPrice: (productId) => data?.find(({ id }) => id === productId)?.price,
+    getPrice: (productId) => products?.find(({ id }) => id === productId)?.price,
     reloadPrices: () => void refetch(),
   };
 }

@@ -1,6 +1,6 @@
 import type { Services } from './services';
 
-export const BILLING_TIMEOUT_MS = 15_000;
+const BILLING_TIMEOUT_MS = 15_000;
 
 /**
  * Settles like `call`, or rejects after `BILLING_TIMEOUT_MS` in the foreground. The store's payment

@@ -6,13 +6,13 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { PRODUCT_DESCRIPTIONS } from './productDescriptions';
 
-/** Names the product that unlocks a row. */
+/** Marks a row that requires `productId`. */
 export function LockBadge({ productId }: { productId: ProductId }): ReactNode {
   return (
     <View style={useStyles().badge}>
       <Icon name="lock-closed" size={12} color="secondary" />
       <Text variant="event" color="secondary" isFixed>
-        {PRODUCT_DESCRIPTIONS[productId].name}
+        {productId === 'standard' ? PRODUCT_DESCRIPTIONS.standard.name : 'Add-on'}
       </Text>
     </View>
   );

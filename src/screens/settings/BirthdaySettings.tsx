@@ -22,9 +22,10 @@ export function BirthdaySettings(): ReactNode {
     <RowGroup label="Birthdays" footer={footer}>
       <NumberSelectRow
         label={SETTING_LABELS.birthdayLeadDays}
-        note="How many days before a birthday? Choose 0 for the day itself."
+        note="Choose how many days before a birthday."
         columnCount={6}
         options={LEAD_DAY_COUNTS}
+        fullWidthOption={0}
         formatValue={formatLeadDays}
         formatCell={String}
         value={settings.birthdayLeadDays}

@@ -14,6 +14,8 @@ type Props = {
   note: string;
   columnCount: number;
   options: number[];
+  /** An option that takes a whole row of the grid. */
+  fullWidthOption?: number;
   isOptionDisabled?: (option: number) => boolean;
   formatValue: (value: number) => string;
   /** Formats an option inside the grid, if `formatValue` is too long for a cell. */
@@ -28,6 +30,7 @@ export function NumberSelectRow({
   note,
   columnCount,
   options,
+  fullWidthOption,
   isOptionDisabled,
   formatValue,
   formatCell = formatValue,
@@ -41,6 +44,7 @@ export function NumberSelectRow({
 
   function renderOption(option: number): ReactNode {
     const isSelected = option === value;
+    const isFullWidth = option === fullWidthOption;
     const isDisabled = isOptionDisabled?.(option);
     return (
       <Touchable
@@ -53,11 +57,11 @@ export function NumberSelectRow({
           setIsOpen(false);
           onChange(option);
         }}
-        style={[styles.target, { width: `${cellWidthPercent}%` }]}
+        style={[styles.target, { width: isFullWidth ? '100%' : `${cellWidthPercent}%` }]}
       >
         <View style={[styles.cell, isSelected && styles.selected, isDisabled && styles.disabled]}>
           <Text variant="rowTitle" color={isSelected ? 'onAccent' : 'text'} isTabular isFixed>
-            {formatCell(option)}
+            {isFullWidth ? formatValue(option) : formatCell(option)}
           </Text>
         </View>
       </Touchable>

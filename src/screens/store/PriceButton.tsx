@@ -29,7 +29,7 @@ export function PriceButton({ checkout, productId }: Props): ReactNode {
           <ActivityIndicator color={colors.accent} />
         ) : (
           <Text variant="control" color={price ? 'accent' : 'secondary'} isTabular isFixed>
-            {price ?? 'Buy'}
+            {price ?? 'Unavailable'}
           </Text>
         )}
       </View>
