@@ -55,3 +55,11 @@ export function listPeople(contacts: readonly Contact[], currentYear: number): P
   const candidates = contacts.map((contact) => toPerson(contact, currentYear));
   return [...groupBy(candidates, getDuplicateKey).values()].flatMap(mergeDuplicates);
 }
+
+/** Returns the `people` whose name has every word of `searchText`, ignoring case and accents. */
+export function searchPeople(people: readonly Person[], searchText: string): Person[] {
+  const words = normalizeName(searchText).split(' ');
+  return people.filter(({ normalizedName }) =>
+    words.every((word) => normalizedName.includes(word)),
+  );
+}

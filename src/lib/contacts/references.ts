@@ -18,3 +18,22 @@ export function findPerson(people: readonly Person[], reference: ContactReferenc
       : nameMatches.filter(({ contactIds }) => contactIds.some((id) => id === reference.contactId));
   return match;
 }
+
+/**
+ * Returns a predicate for the references that denote the same person as `target`.
+ * Outside `people`, equal names match unless both references have an id and the ids differ.
+ */
+export function createPersonMatcher(
+  people: readonly Person[],
+  target: ContactReference,
+): (reference: ContactReference) => boolean {
+  const normalizedName = normalizeName(target.name);
+  const nameMatches = people.filter((person) => person.normalizedName === normalizedName);
+  const targetPerson = findPerson(nameMatches, target);
+  return (reference) => {
+    if (normalizeName(reference.name) !== normalizedName) return false;
+    const person = findPerson(nameMatches, reference);
+    if (person || targetPerson) return person === targetPerson;
+    return !reference.contactId || !target.contactId || reference.contactId === target.contactId;
+  };
+}
