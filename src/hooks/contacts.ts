@@ -1,5 +1,5 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { listPeople } from '../lib/contacts/people';
 import { findPerson } from '../lib/contacts/references';
 import type { Contact, ContactReference, Person } from '../lib/contacts/types';
@@ -44,6 +44,11 @@ export function usePerson(reference: ContactReference | null): Person | null {
   );
 }
 
+function useShowContactsError(): () => void {
+  const showError = useShowError();
+  return () => showError('Couldn’t open your contacts', 'Please try again.');
+}
+
 /**
  * Returns a function that asks for contacts access if needed and opens the system's picker.
  * It resolves to null if access is denied, or the picker is cancelled or fails.
@@ -51,14 +56,37 @@ export function usePerson(reference: ContactReference | null): Person | null {
 export function usePickContact(): () => Promise<Contact | null> {
   const { contacts } = useServices();
   const { isGranted, requestPermission } = useContactsPermission();
-  const showError = useShowError();
-  return useCallback(async () => {
+  const showContactsError = useShowContactsError();
+  return async () => {
     try {
       const hasAccess = isGranted || allowsAccess(await requestPermission());
       return hasAccess ? await contacts.pickContact() : null;
     } catch {
-      showError('Couldn’t open your contacts', 'Please try again.');
+      showContactsError();
       return null;
     }
-  }, [contacts, isGranted, requestPermission, showError]);
+  };
+}
+
+type ContactEditing = {
+  /** Opens the system's form for `contactId`, or for a new contact if null. */
+  openContactForm: (contactId: string | null) => void;
+  extendAccess: () => void;
+};
+
+export function useContactEditing(): ContactEditing {
+  const { contacts } = useServices();
+  const queryClient = useQueryClient();
+  const showContactsError = useShowContactsError();
+
+  // iOS presents these screens inside the app, so no foreground event reloads the contacts.
+  function reloadPeople(): Promise<void> {
+    return queryClient.invalidateQueries({ queryKey: PEOPLE_KEY });
+  }
+
+  return {
+    openContactForm: (contactId) =>
+      void contacts.openContactForm(contactId).then(reloadPeople, showContactsError),
+    extendAccess: () => void contacts.extendAccess().then(reloadPeople, showContactsError),
+  };
 }

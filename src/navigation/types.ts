@@ -57,7 +57,8 @@ export type RootStackParamList = {
   EventDetail: { occurrence: OccurrenceReference };
   EventEditor: { occurrence?: OccurrenceReference; initialValues?: Partial<EventDraft> };
   TodoEditor: { todoId?: string; initialValues?: Partial<TodoDraft> };
-  CallEditor: { callId?: string; initialValues?: Partial<CallDraft> };
+  /** `todoId` is the to-do that a new call was made for. Saving offers to complete it. */
+  CallEditor: { callId?: string; initialValues?: Partial<CallDraft>; todoId?: string };
   Contact: { contact: ContactReference };
   VehicleEditor: { vehicleId?: string };
   TripEditor: { tripId?: string; initialValues?: Partial<Omit<Trip, 'id'>> };

@@ -1,0 +1,132 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+import {
+  type CallCursor,
+  type CallPage,
+  deleteCall,
+  findCall,
+  listCallPage,
+  listCallsByName,
+  listCallsInRange,
+  listLoggedNumbers,
+  type LoggedNumber,
+  saveCall,
+} from '../db/calls';
+import type { CallDraft, CallEntry } from '../lib/calls/types';
+import { createPersonMatcher } from '../lib/contacts/references';
+import type { ContactReference } from '../lib/contacts/types';
+import type { DateRange } from '../lib/dates/calendarDate';
+import { useServices } from '../services/services';
+import { usePeople } from './contacts';
+import { useDatabase } from './database';
+import { useIsOwned } from './entitlements';
+import { DATABASE_QUERY_KEY } from './queryClient';
+
+const CALL_LISTS_KEY = [DATABASE_QUERY_KEY, 'calls', 'list'];
+const NO_CALLS: CallEntry[] = [];
+
+type CallSearchResult = { searchText: string; calls: CallEntry[] };
+
+function getCallKey(id: string): string[] {
+  return [DATABASE_QUERY_KEY, 'calls', 'entry', id];
+}
+
+function flattenPages({
+  pages,
+}: InfiniteData<CallPage & { searchText: string }>): CallSearchResult {
+  return { searchText: pages[0]?.searchText ?? '', calls: pages.flatMap((page) => page.entries) };
+}
+
+/** Returns the loaded pages of matching calls, newest first. The last result stays while loading. */
+export function useCalls(searchText: string): UseInfiniteQueryResult<CallSearchResult> {
+  const { orm } = useDatabase();
+  return useInfiniteQuery({
+    queryKey: [...CALL_LISTS_KEY, 'pages', searchText],
+    queryFn: async ({ pageParam }) => ({
+      searchText,
+      ...(await listCallPage(orm, searchText, pageParam)),
+    }),
+    initialPageParam: null as CallCursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Returns the calls in `range`, oldest first; empty while loading or without the add-on. */
+export function useCallsInRange(range: DateRange): CallEntry[] {
+  const { orm } = useDatabase();
+  const isOwned = useIsOwned('callLog');
+  const { data: calls } = useQuery({
+    queryKey: [...CALL_LISTS_KEY, 'range', range],
+    queryFn: () => listCallsInRange(orm, range),
+    enabled: isOwned,
+  });
+  return isOwned && calls?.length ? calls : NO_CALLS;
+}
+
+/** Returns the calls with `contact`, newest first; none without the add-on. */
+export function useContactCalls(contact: ContactReference): UseQueryResult<CallEntry[]> {
+  const { orm } = useDatabase();
+  const isOwned = useIsOwned('callLog');
+  const people = usePeople();
+  return useQuery({
+    queryKey: [...CALL_LISTS_KEY, 'name', contact.name, isOwned],
+    queryFn: async () => (isOwned ? listCallsByName(orm, contact.name) : []),
+    select: useCallback(
+      (calls: CallEntry[]) => calls.filter(createPersonMatcher(people, contact)),
+      [people, contact],
+    ),
+  });
+}
+
+type LoggedNumbersQuery = { queryKey: unknown[]; queryFn: () => Promise<LoggedNumber[]> };
+
+/** Returns a factory of the query for the numbers logged under a name; none without the add-on. */
+export function useLoggedNumbersQueryFactory(): (name: string) => LoggedNumbersQuery {
+  const { orm } = useDatabase();
+  const isOwned = useIsOwned('callLog');
+  return useCallback(
+    (name) => ({
+      queryKey: [...CALL_LISTS_KEY, 'numbers', name, isOwned],
+      queryFn: async () => (isOwned ? listLoggedNumbers(orm, name) : []),
+    }),
+    [orm, isOwned],
+  );
+}
+
+/** The data is null if no call has `id`. A later delete leaves it, so that its editor can close. */
+export function useCall(id: string): UseQueryResult<CallEntry | null> {
+  const { orm } = useDatabase();
+  return useQuery({ queryKey: getCallKey(id), queryFn: () => findCall(orm, id), gcTime: 0 });
+}
+
+/** Returns a function that saves a call. It replaces the entry with the same `id`, if any. */
+export function useSaveCall(): (call: CallDraft & Partial<CallEntry>) => Promise<void> {
+  const { orm } = useDatabase();
+  const { clock, generateId } = useServices();
+  const queryClient = useQueryClient();
+  return async ({ id = generateId(), createdAt = clock.getNow(), ...draft }) => {
+    const entry = { ...draft, id, createdAt };
+    await saveCall(orm, entry);
+    queryClient.setQueriesData({ queryKey: getCallKey(id) }, entry);
+    void queryClient.invalidateQueries({ queryKey: CALL_LISTS_KEY });
+  };
+}
+
+export function useDeleteCall(): (id: string) => Promise<void> {
+  const { orm } = useDatabase();
+  const queryClient = useQueryClient();
+  return async (id) => {
+    await deleteCall(orm, id);
+    void queryClient.invalidateQueries({ queryKey: CALL_LISTS_KEY });
+  };
+}
