@@ -1,7 +1,82 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GroupedList, type ListSection } from '../../components/GroupedList';
+import { Screen } from '../../components/Screen';
+import { PermissionNotice } from '../../components/states/PermissionNotice';
+import { useContactCalls } from '../../hooks/calls';
+import { useContactsPermission, usePerson } from '../../hooks/contacts';
+import { useIsOwned } from '../../hooks/entitlements';
+import { useFormatters } from '../../hooks/locale';
+import type { CallEntry } from '../../lib/calls/types';
+import { sumBy } from '../../lib/collections';
+import { toContactReference } from '../../lib/contacts/references';
+import { joinDetails } from '../../lib/text';
+import type { RootScreenProps } from '../../navigation/types';
+import { sizes } from '../../theme';
+import { ContactDetails } from './ContactDetails';
+import { ContactHeader } from './ContactHeader';
+import { ContactTodos } from './ContactTodos';
+import { PastCallRow } from './PastCallRow';
+import { SectionPlaceholder } from './SectionPlaceholder';
 
-export function ContactScreen(): ReactNode {
-  return <ScreenHeader title="ContactScreen" />;
+function getCallKey({ id }: CallEntry): string {
+  return id;
 }
+
+/** Everything that the owned add-ons hold about one person. */
+export function ContactScreen({ route }: RootScreenProps<'Contact'>): ReactNode {
+  const storedReference = route.params.contact;
+  const person = usePerson(storedReference);
+  // The stored id can be stale, so records that start on this screen take the current one.
+  const contact = useMemo(
+    () => (person ? toContactReference(person) : storedReference),
+    [person, storedReference],
+  );
+  const contactsPermission = useContactsPermission();
+  const { bottom } = useSafeAreaInsets();
+  const { formatCount, formatNumber } = useFormatters();
+  const ownsTodos = useIsOwned('todos');
+  const ownsCallLog = useIsOwned('callLog');
+  const callsQuery = useContactCalls(contact);
+  const calls = callsQuery.data;
+
+  const sections = useMemo((): ListSection<CallEntry>[] => {
+    if (!calls?.length) return [];
+    const totalMinutes = formatNumber(sumBy(calls, (call) => call.durationMin));
+    const header = joinDetails([formatCount(calls.length, 'call'), `${totalMinutes} min`]);
+    return [{ key: 'calls', header, items: calls }];
+  }, [calls, formatCount, formatNumber]);
+
+  return (
+    <Screen>
+      <GroupedList
+        sections={sections}
+        getItemKey={getCallKey}
+        renderItem={(call) => <PastCallRow call={call} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ContactHeader contact={contact} />
+            <PermissionNotice
+              permission={contactsPermission}
+              icon="people-outline"
+              message="Contacts access is off, so some details may be missing."
+            />
+            <ContactDetails contact={contact} />
+            {ownsTodos && <ContactTodos contact={contact} />}
+            {ownsCallLog && sections.length === 0 && (
+              <SectionPlaceholder
+                label="Calls"
+                query={callsQuery}
+                emptyText="No calls logged yet"
+              />
+            )}
+          </View>
+        }
+        ListFooterComponent={<View style={{ height: bottom }} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: sizes.rowGap, paddingBottom: sizes.rowGap } });

@@ -1,0 +1,70 @@
+import { type ReactNode, useMemo } from 'react';
+import { CallRow } from '../../components/calls/CallRow';
+import { GroupedList, type ListSection } from '../../components/GroupedList';
+import { SwipeRow } from '../../components/SwipeRow';
+import { useDeleteCall } from '../../hooks/calls';
+import { useToday } from '../../hooks/clock';
+import { useConfirm, useShowError } from '../../hooks/dialogs';
+import { useFormatters } from '../../hooks/locale';
+import type { CallEntry } from '../../lib/calls/types';
+import { groupBy } from '../../lib/collections';
+import {
+  type CalendarDate,
+  countDaysBetween,
+  getDateParts,
+  toCalendarDate,
+} from '../../lib/dates/calendarDate';
+import type { Formatters } from '../../lib/locale/formatters';
+import { describeDeletion } from './deletion';
+
+type Props = { calls: CallEntry[]; onEndReached: () => void };
+
+function getCallKey({ id }: CallEntry): string {
+  return id;
+}
+
+function formatDayHeader(date: CalendarDate, today: CalendarDate, formatters: Formatters): string {
+  if (Math.abs(countDaysBetween(today, date)) <= 1)
+    return formatters.formatRelativeDate(date, today);
+  const isCurrentYear = getDateParts(date).year === getDateParts(today).year;
+  return formatters.formatDate(date, isCurrentYear ? 'longWeekdayDayMonth' : 'longDayMonthYear');
+}
+
+/** `calls` grouped by day. A swipe on a row offers to delete it. */
+export function CallList({ calls, onEndReached }: Props): ReactNode {
+  const today = useToday();
+  const formatters = useFormatters();
+  const confirmAction = useConfirm();
+  const showError = useShowError();
+  const deleteCall = useDeleteCall();
+
+  const sections = useMemo((): ListSection<CallEntry>[] => {
+    const callsByDate = groupBy(calls, (call) => toCalendarDate(call.at));
+    return [...callsByDate].map(([date, items]) => ({
+      key: date,
+      header: formatDayHeader(date, today, formatters),
+      items,
+    }));
+  }, [calls, today, formatters]);
+
+  async function confirmDeletion(call: CallEntry): Promise<void> {
+    if (!(await confirmAction({ ...describeDeletion(call), confirmLabel: 'Delete' }))) return;
+    await deleteCall(call.id).catch(() =>
+      showError('Couldn’t delete', 'The call is still in your log. Please try again.'),
+    );
+  }
+
+  return (
+    <GroupedList
+      testID="call-list"
+      sections={sections}
+      getItemKey={getCallKey}
+      onEndReached={onEndReached}
+      renderItem={(call) => (
+        <SwipeRow recordId={call.id} onDelete={() => void confirmDeletion(call)}>
+          {(deleteActionProps) => <CallRow call={call} {...deleteActionProps} />}
+        </SwipeRow>
+      )}
+    />
+  );
+}

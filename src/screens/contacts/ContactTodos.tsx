@@ -1,0 +1,62 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/RowGroup';
+import { PermissionNotice } from '../../components/states/PermissionNotice';
+import { TodoRow } from '../../components/todos/TodoRow';
+import { usePeople } from '../../hooks/contacts';
+import { useFormatters } from '../../hooks/locale';
+import { useTodoPermission, useTodos } from '../../hooks/todos';
+import { createPersonMatcher } from '../../lib/contacts/references';
+import type { ContactReference } from '../../lib/contacts/types';
+import { getTodoContact } from '../../lib/todos/contact';
+import { sortByDue } from '../../lib/todos/lists';
+import { SectionPlaceholder } from './SectionPlaceholder';
+
+/** These rows are not virtualized, and they stand above the calls. */
+const PAGE_SIZE = 5;
+
+export function ContactTodos({ contact }: { contact: ContactReference }): ReactNode {
+  const { formatCount } = useFormatters();
+  const permission = useTodoPermission();
+  const people = usePeople();
+  const todosQuery = useTodos();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+
+  const openTodos = useMemo(() => {
+    const matchesPerson = createPersonMatcher(people, contact);
+    const todos = todosQuery.data?.filter((todo) => {
+      const todoContact = getTodoContact(todo);
+      return !todo.completed && todoContact !== null && matchesPerson(todoContact);
+    });
+    return sortByDue(todos ?? []);
+  }, [todosQuery.data, people, contact]);
+
+  if (!permission.isGranted) {
+    return (
+      <PermissionNotice
+        permission={permission}
+        icon="checkmark-circle-outline"
+        color="todos"
+        message="Reminders access is off, so to-dos aren’t shown."
+      />
+    );
+  }
+  if (openTodos.length === 0) {
+    return <SectionPlaceholder label="To-dos" query={todosQuery} emptyText="No open to-dos" />;
+  }
+  return (
+    <RowGroup label={formatCount(openTodos.length, 'open to-do')}>
+      {openTodos.slice(0, rowCount).map((todo) => (
+        <TodoRow key={todo.id} todo={todo} />
+      ))}
+      {openTodos.length > rowCount && (
+        <Button
+          label="Show more"
+          variant="plain"
+          color="todos"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </RowGroup>
+  );
+}
