@@ -4,12 +4,14 @@ import { flushUpdates } from './actions';
 
 type Direction = 'previous' | 'next';
 
-/** Sends the scroll event of one swipe to `pager`, the element with the test id `PAGE_NAME-pager`. */
+/** Sends the scroll events of one swipe to `pager`, the element with the test id `PAGE_NAME-pager`. */
 export function fireSwipe(pager: ReturnType<typeof screen.getByTestId>, direction: Direction) {
   const { width } = StyleSheet.flatten(pager.props.style);
-  const previousPageOffset = pager.props.contentContainerStyle.paddingLeft;
-  const x = direction === 'next' ? previousPageOffset + 2 * width : previousPageOffset;
-  fireEvent.scroll(pager, { nativeEvent: { contentOffset: { x, y: 0 } } });
+  const startOffset = pager.props.contentContainerStyle.paddingLeft + width;
+  for (const progress of [0.1, 1]) {
+    const x = startOffset + progress * (direction === 'next' ? width : -width);
+    fireEvent.scroll(pager, { nativeEvent: { contentOffset: { x, y: 0 } } });
+  }
 }
 
 /** Swipes the `Pager` whose `pageName` is given by one page. */

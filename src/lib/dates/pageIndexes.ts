@@ -2,6 +2,7 @@
 import {
   addCalendarDays,
   type CalendarDate,
+  containsDate,
   countDaysBetween,
   createCalendarDate,
   type DateRange,
@@ -39,4 +40,9 @@ export function getMonthIndex(date: CalendarDate): number {
 export function getMonthAtIndex(monthIndex: number): CalendarDate {
   const year = Math.floor(monthIndex / MONTHS_PER_YEAR);
   return createCalendarDate(year, (monthIndex % MONTHS_PER_YEAR) + 1, 1);
+}
+
+/** Returns the day that stands for the page of `range`: `today` if it is on it, otherwise the first. */
+export function getDefaultDate(range: DateRange, today: CalendarDate): CalendarDate {
+  return containsDate(range, today) ? today : range.start;
 }
