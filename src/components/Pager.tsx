@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useContentWidth } from '../hooks/contentWidth';
 import { sizes } from '../theme';
 import { PagerScrollView, type PagerScrollViewProps } from './paging/PagerScrollView';
@@ -24,7 +24,8 @@ export function Pager({
   ...scrollViewProps
 }: Props): ReactNode {
   const contentWidth = useContentWidth();
-  const pageWidth = width ?? contentWidth;
+  // Android snaps to multiples of the scroll view's width in whole pixels.
+  const pageWidth = PixelRatio.roundToNearestPixel(width ?? contentWidth);
   const { index, onIndexChange } = scrollViewProps;
   return (
     <View style={style}>

@@ -4,12 +4,7 @@ import { useToday } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/locale';
 import { useSettings } from '../../hooks/settings';
 import { applyOpacity } from '../../lib/color';
-import {
-  type CalendarDate,
-  containsDate,
-  type DateRange,
-  listDates,
-} from '../../lib/dates/calendarDate';
+import { type CalendarDate, containsDate, listDates } from '../../lib/dates/calendarDate';
 import { getMonthGrid } from '../../lib/dates/monthGrid';
 import { getWeekNumber, getWeekRange } from '../../lib/dates/ranges';
 import { type ColorName, createThemedStyles, radius, sizes } from '../../theme';

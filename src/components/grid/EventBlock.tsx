@@ -4,44 +4,51 @@ import { getTintColors } from '../../lib/color';
 import { spacing, typography, useTheme } from '../../theme';
 import { Text } from '../Text';
 
-const VERTICAL_PADDING = 3;
+export const BLOCK_RADIUS = 6;
+
+const TOP_PADDING = 3;
 
 type Props = {
   title: string;
-  /** Shown under the title if `height` leaves a line for it. */
+  /** Shown under the title, or beside it in a block of one line if both fit. */
   detail?: string;
   /** The calendar's colour. */
   color: string;
   height: number;
+  /** Uses smaller text, and cuts long words off instead of breaking them over lines. */
+  isNarrow?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The drawing of a timed event on an hour grid. The caller positions it and handles touches. */
-export function EventBlock({ title, detail, color, height, style }: Props): ReactNode {
+export function EventBlock({ title, detail, color, height, isNarrow, style }: Props): ReactNode {
   const tint = getTintColors(color, useTheme().colors.screen);
-  const textStyle = { color: tint.text };
-  const lineCount = Math.max(
-    1,
-    Math.floor((height - VERTICAL_PADDING) / typography.event.lineHeight),
-  );
-  const hasDetail = Boolean(detail) && lineCount > 1;
+  const textStyle = [styles.text, isNarrow && styles.narrowText, { color: tint.text }];
+  const lineCount = Math.floor((height - TOP_PADDING) / typography.event.lineHeight);
   return (
     <View
-      style={[styles.block, { height, backgroundColor: tint.fill, borderLeftColor: color }, style]}
+      style={[
+        styles.block,
+        isNarrow && styles.narrowBlock,
+        lineCount < 2 && styles.singleLine,
+        { height, backgroundColor: tint.fill, borderLeftColor: color },
+        style,
+      ]}
     >
       <Text
-        variant="event"
-        numberOfLines={hasDetail ? lineCount - 1 : lineCount}
+        variant={isNarrow ? 'axis' : 'event'}
+        weight="semibold"
+        numberOfLines={Math.max(1, detail ? lineCount - 1 : lineCount)}
         isFixed
         style={textStyle}
       >
         {title}
       </Text>
-      {hasDetail && (
+      {detail ? (
         <Text variant="axis" numberOfLines={1} isTabular isFixed style={textStyle}>
           {detail}
         </Text>
-      )}
+      ) : null}
     </View>
   );
 }
@@ -49,10 +56,21 @@ export function EventBlock({ title, detail, color, height, style }: Props): Reac
 const styles = StyleSheet.create({
   block: {
     overflow: 'hidden',
-    paddingTop: VERTICAL_PADDING,
+    paddingTop: TOP_PADDING,
     paddingLeft: spacing.xs,
-    paddingRight: 2,
-    borderRadius: 6,
+    paddingRight: 1,
+    borderRadius: BLOCK_RADIUS,
     borderLeftWidth: 3,
   },
+  // A detail that does not fit beside the title wraps to below the block's edge.
+  singleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 5,
+    rowGap: spacing.md,
+  },
+  narrowBlock: { paddingLeft: 2, paddingRight: 0 },
+  text: { maxWidth: '100%' },
+  narrowText: { minWidth: 48, letterSpacing: -0.2 },
 });

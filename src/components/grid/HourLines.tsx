@@ -8,7 +8,7 @@ import { Text } from '../Text';
 /** The width of the hour labels at the left of the lines. */
 export const GUTTER_WIDTH = 56;
 
-type Props = { hourFrom: number; hourTo: number; hourHeight: number };
+type Props = { hourFrom: number; hourTo: number; hourHeight: number; unlabelledHour?: number };
 
 /**
  * A labelled line for each hour from `hourFrom` to `hourTo`, in a box that is
@@ -18,6 +18,7 @@ export const HourLines = memo(function HourLines({
   hourFrom,
   hourTo,
   hourHeight,
+  unlabelledHour,
 }: Props): ReactNode {
   const styles = useStyles();
   const { formatHour } = useFormatters();
@@ -26,7 +27,7 @@ export const HourLines = memo(function HourLines({
       {createRange(hourFrom, hourTo + 1).map((hour) => (
         <View key={hour} style={[styles.line, { top: (hour - hourFrom) * hourHeight }]}>
           <Text variant="axis" color="secondary" isTabular isFixed style={styles.label}>
-            {formatHour(hour)}
+            {hour === unlabelledHour ? '' : formatHour(hour)}
           </Text>
         </View>
       ))}

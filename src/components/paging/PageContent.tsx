@@ -8,3 +8,7 @@ type Props = { index: number; renderPage: RenderPage };
 export const PageContent = memo(function PageContent({ index, renderPage }: Props): ReactNode {
   return renderPage(index);
 });
+
+export function listMountedIndexes(currentIndex: number): number[] {
+  return [currentIndex - 1, currentIndex, currentIndex + 1];
+}

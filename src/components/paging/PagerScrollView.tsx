@@ -1,12 +1,14 @@
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { PageContent, type RenderPage } from './PageContent';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedReaction,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useLatestCallback } from '../../hooks/latestCallback';
+import { listMountedIndexes, PageContent, type RenderPage } from './PageContent';
 
 // The content is a fixed row of page-wide slots, so a swipe needs no correction of the offset.
 // When the index reaches either end of the row, it is assigned to the centre slot again.
@@ -21,6 +23,8 @@ export type PagerScrollViewProps = {
   renderPage: RenderPage;
   /** Set it to false to postpone the neighbours' work until the current page is drawn. */
   shouldMountNeighbors?: boolean;
+  /** Receives the fractional index on the UI thread, for a `PagerHeader`. */
+  position?: SharedValue<number>;
   width: number;
   testID: string;
 };
@@ -30,30 +34,59 @@ export function PagerScrollView({
   onIndexChange,
   renderPage,
   shouldMountNeighbors = true,
+  position,
   width,
   testID,
 }: PagerScrollViewProps): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
   const visibleSlotRef = useRef<number | null>(null);
-  const [centerIndex, setCenterIndex] = useState(index);
-  const slot = CENTER_SLOT + index - centerIndex;
-  if (slot <= 0 || slot >= LAST_SLOT) setCenterIndex(index);
+  // True from a jump until the scroll view reports the new slot. Other reports are then outdated.
+  const isJumpPendingRef = useRef(false);
+  const scrollOffset = useSharedValue(CENTER_SLOT * width);
+  const [firstIndex, setFirstIndex] = useState(index - CENTER_SLOT);
+  const slot = index - firstIndex;
+  if (slot <= 0 || slot >= LAST_SLOT) setFirstIndex(index - CENTER_SLOT);
+
+  const jumpToSlot = useLatestCallback(() => {
+    visibleSlotRef.current = slot;
+    isJumpPendingRef.current = true;
+    scrollOffset.set(slot * width);
+    scrollViewRef.current?.scrollTo({ x: slot * width, animated: false });
+  });
+
+  // A swipe passes through each slot. A scroll view that is hidden or detached can report any.
+  const handleVisibleSlot = useLatestCallback((visibleSlot: number) => {
+    const slotDistance = Math.abs(visibleSlot - (visibleSlotRef.current ?? slot));
+    if (slotDistance === 0) {
+      isJumpPendingRef.current = false;
+    } else if (slotDistance === 1 && !isJumpPendingRef.current) {
+      visibleSlotRef.current = visibleSlot;
+      onIndexChange(firstIndex + visibleSlot);
+    } else {
+      jumpToSlot();
+    }
+  });
 
   useLayoutEffect(() => {
-    if (visibleSlotRef.current === slot) return;
-    visibleSlotRef.current = slot;
-    scrollViewRef.current?.scrollTo({ x: slot * width, animated: false });
-  }, [slot, width]);
+    if (visibleSlotRef.current !== slot) jumpToSlot();
+  }, [slot, jumpToSlot]);
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const visibleSlot = Math.round(nativeEvent.contentOffset.x / width);
-    if (visibleSlot === visibleSlotRef.current) return;
-    visibleSlotRef.current = visibleSlot;
-    onIndexChange(centerIndex + visibleSlot - CENTER_SLOT);
+  function repeatPendingJump(): void {
+    if (isJumpPendingRef.current) jumpToSlot();
   }
 
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.x);
+    scheduleOnRN(handleVisibleSlot, Math.round(contentOffset.x / width));
+  });
+
+  useAnimatedReaction(
+    () => firstIndex + scrollOffset.get() / width,
+    (fractionalIndex) => position?.set(fractionalIndex),
+  );
+
   return (
-    <ScrollView
+    <Animated.ScrollView
       ref={scrollViewRef}
       testID={testID}
       horizontal
@@ -62,6 +95,7 @@ export function PagerScrollView({
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       onScroll={handleScroll}
+      onLayout={repeatPendingJump}
       contentOffset={{ x: CENTER_SLOT * width, y: 0 }}
       style={{ width }}
       contentContainerStyle={{
@@ -69,7 +103,7 @@ export function PagerScrollView({
         paddingRight: (LAST_SLOT - slot - 1) * width,
       }}
     >
-      {[index - 1, index, index + 1].map((pageIndex) => (
+      {listMountedIndexes(index).map((pageIndex) => (
         <View
           key={pageIndex}
           aria-hidden={pageIndex !== index}
@@ -81,7 +115,7 @@ export function PagerScrollView({
           )}
         </View>
       ))}
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 

@@ -1,7 +1,70 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { CalendarGate } from '../../components/calendar/CalendarGate';
+import { JumpToDateSheet } from '../../components/calendar/JumpToDateSheet';
+import { PageEventsGate } from '../../components/calendar/PageEventsGate';
+import { Capsule } from '../../components/Capsule';
+import { useCalendarActions } from '../../components/events/useCalendarActions';
+import { GridSkeleton } from '../../components/grid/GridSkeleton';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { TextButton } from '../../components/TextButton';
+import { useToday } from '../../hooks/clock';
+import { useFormatters } from '../../hooks/locale';
+import { useIsNarrowWindow } from '../../hooks/narrowWindow';
+import { useSettings } from '../../hooks/settings';
+import { useIsLowWindow } from '../../hooks/windowSize';
+import { type CalendarDate, getDateParts, parseCalendarDate } from '../../lib/dates/calendarDate';
+import { getDayRange, getWeekNumber, getWeekRange } from '../../lib/dates/ranges';
+import { joinDetails } from '../../lib/text';
+import type { CalendarViewScreenProps } from '../../navigation/types';
+import { DayGrid } from './DayGrid';
+import { WeekStrip } from './WeekStrip';
 
-export function DayScreen(): ReactNode {
-  return <ScreenHeader title="DayScreen" />;
+const SKELETON = <GridSkeleton dayCount={1} />;
+
+export function DayScreen({ navigation, route }: CalendarViewScreenProps<'Day'>): ReactNode {
+  const { formatDate } = useFormatters();
+  const { openNewEvent } = useCalendarActions();
+  const { weekStart } = useSettings();
+  const isLowWindow = useIsLowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
+  const today = useToday();
+  const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
+  const date = parseCalendarDate(route.params?.date) ?? today;
+  const weekdayName = formatDate(date, isNarrowWindow ? 'weekdayShort' : 'weekday');
+  const weekNumber = getWeekNumber(getWeekRange(date, weekStart));
+
+  function selectDate(newDate: CalendarDate): void {
+    navigation.setParams({ date: newDate });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={`${weekdayName} ${getDateParts(date).day}`}
+        subtitle={joinDetails([formatDate(date, 'monthYear'), `Week ${weekNumber}`])}
+        titleAction={{ hint: 'Jumps to another date', onPress: () => setIsJumpSheetOpen(true) }}
+        onBack={navigation.goBack}
+        isCompact={isLowWindow}
+      >
+        <Capsule>
+          <TextButton label="Today" onPress={() => selectDate(today)} />
+          <IconButton icon="add" label="New event" size={26} onPress={() => openNewEvent(date)} />
+        </Capsule>
+      </ScreenHeader>
+      <WeekStrip selectedDate={date} onSelect={selectDate} />
+      <CalendarGate skeleton={SKELETON}>
+        <PageEventsGate range={getDayRange(date)} skeleton={SKELETON}>
+          <DayGrid date={date} onDateChange={selectDate} />
+        </PageEventsGate>
+      </CalendarGate>
+      <JumpToDateSheet
+        isOpen={isJumpSheetOpen}
+        onClose={() => setIsJumpSheetOpen(false)}
+        date={date}
+        onSelect={selectDate}
+      />
+    </Screen>
+  );
 }

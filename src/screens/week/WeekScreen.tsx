@@ -1,7 +1,46 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { type ReactNode, useEffectEvent, useLayoutEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { CalendarGate } from '../../components/calendar/CalendarGate';
+import { PageEventsGate } from '../../components/calendar/PageEventsGate';
+import { GridSkeleton } from '../../components/grid/GridSkeleton';
+import { Screen } from '../../components/Screen';
+import { SkeletonList } from '../../components/states/SkeletonList';
+import { useToday } from '../../hooks/clock';
+import { useSelectDate, useSelectedWeek } from '../../hooks/selectedDate';
+import { DAYS_PER_WEEK, parseCalendarDate } from '../../lib/dates/calendarDate';
+import type { WeekScreenProps } from '../../navigation/types';
+import { WeekAgenda } from './WeekAgenda';
+import { WeekGrid } from './WeekGrid';
+import { WeekHeader } from './WeekHeader';
 
-export function WeekScreen(): ReactNode {
-  return <ScreenHeader title="WeekScreen" />;
+export function WeekScreen({ route: { params } }: WeekScreenProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const today = useToday();
+  const week = useSelectedWeek();
+  const selectDate = useSelectDate();
+  const isLandscape = width > height;
+
+  // Each navigation creates a new `params` object, so the same link works a second time.
+  const selectLinkedDate = useEffectEvent((date?: string) =>
+    selectDate(parseCalendarDate(date) ?? today),
+  );
+  useLayoutEffect(() => {
+    if (params) selectLinkedDate(params.date);
+  }, [params]);
+
+  const skeleton = isLandscape ? (
+    <GridSkeleton dayCount={DAYS_PER_WEEK} />
+  ) : (
+    <SkeletonList rowCount={DAYS_PER_WEEK} />
+  );
+  return (
+    <Screen>
+      <WeekHeader />
+      <CalendarGate skeleton={skeleton}>
+        <PageEventsGate range={week} skeleton={skeleton}>
+          {isLandscape ? <WeekGrid /> : <WeekAgenda />}
+        </PageEventsGate>
+      </CalendarGate>
+    </Screen>
+  );
 }

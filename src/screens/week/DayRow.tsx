@@ -1,0 +1,116 @@
+import { isWeekend } from 'date-fns/isWeekend';
+import type { ReactNode } from 'react';
+import { type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
+import { DateDisc } from '../../components/calendar/DateDisc';
+import { DayChips } from '../../components/calendar/DayChips';
+import type { AllDayItem } from '../../components/calendar/useAllDayItems';
+import { useCalendarActions } from '../../components/events/useCalendarActions';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/locale';
+import { getOccurrenceKey } from '../../lib/calendar/occurrences';
+import type { VisibleEvent } from '../../lib/calendar/types';
+import { applyOpacity } from '../../lib/color';
+import { type CalendarDate, toLocalDate } from '../../lib/dates/calendarDate';
+import type { TimedEventTiming } from '../../lib/events/timing';
+import { useServices } from '../../services/services';
+import { createThemedStyles, radius, spacing } from '../../theme';
+import { DateButton } from './DateButton';
+import { EventLine } from './EventLine';
+
+type Props = {
+  date: CalendarDate;
+  isToday: boolean;
+  isLoading: boolean;
+  allDayItems: readonly AllDayItem[];
+  timedEvents: readonly (VisibleEvent & TimedEventTiming)[];
+  onLayout?: (event: LayoutChangeEvent) => void;
+};
+
+/** One day of the portrait week. Holding it creates an event on that day. */
+export function DayRow({
+  date,
+  isToday,
+  isLoading,
+  allDayItems,
+  timedEvents,
+  onLayout,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const formatters = useFormatters();
+  const { openEvent, openNewEvent } = useCalendarActions();
+  const isEmpty = !isLoading && allDayItems.length === 0 && timedEvents.length === 0;
+  const numberColor = isWeekend(toLocalDate(date)) ? 'secondary' : 'text';
+
+  function handleHold(): void {
+    haptics.playFeedback('impact');
+    openNewEvent(date);
+  }
+
+  return (
+    <Pressable
+      testID={`day-row-${date}`}
+      accessible={false}
+      tabIndex={-1}
+      onLongPress={handleHold}
+      onLayout={onLayout}
+      style={[styles.row, isToday && styles.todayRow]}
+    >
+      <DateButton date={date} isToday={isToday} style={styles.date}>
+        <Text
+          variant="axis"
+          weight="semibold"
+          color={isToday ? 'accent' : 'secondary'}
+          isFixed
+          style={styles.weekday}
+        >
+          {formatters.formatDate(date, 'weekdayShort')}
+        </Text>
+        <DateDisc
+          date={date}
+          size={isToday ? 30 : 26}
+          color={isToday ? 'accent' : numberColor}
+          isFilled={isToday}
+        />
+      </DateButton>
+      <View style={styles.entries}>
+        {allDayItems.length > 0 && <DayChips date={date} items={allDayItems} />}
+        {timedEvents.map((event) => (
+          <EventLine
+            key={getOccurrenceKey(event)}
+            event={event}
+            date={date}
+            onPress={() => openEvent(event)}
+            onLongPress={handleHold}
+          />
+        ))}
+        {isLoading && <View style={styles.placeholder} />}
+        {isEmpty && (
+          <Text variant="secondary" color="secondary">
+            Nothing planned
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    paddingRight: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outline,
+  },
+  todayRow: { backgroundColor: applyOpacity(colors.accent, 0.08) },
+  date: { width: 62, alignItems: 'center', justifyContent: 'center', paddingVertical: 5 },
+  weekday: { letterSpacing: 0.5, textTransform: 'uppercase' },
+  entries: { flex: 1, justifyContent: 'center', paddingVertical: 5 },
+  placeholder: {
+    width: '55%',
+    height: 14,
+    borderRadius: radius.full,
+    backgroundColor: colors.outline,
+  },
+}));
