@@ -6,7 +6,7 @@ import { formatDateValue, formatRuleParts, getUntilInstant, parseRuleParts } fro
 import { createSchedule, extractOccurrence, type Schedule } from './schedule';
 import { fromWallTime, toWallTime } from './wallTime';
 
-export type ScheduleChanges = Partial<Pick<EventDraft, 'timing' | 'recurrenceRule'>>;
+type ScheduleChanges = Partial<Pick<EventDraft, 'timing' | 'recurrenceRule'>>;
 
 type ChangedSchedule = {
   schedule: Schedule;
@@ -18,7 +18,7 @@ type ChangedSchedule = {
 const MAX_COUNTED_OCCURRENCES = 1000;
 
 /** Returns `rule` for the start of `moved`, with as many occurrences as it has in `original`. */
-function moveRule(rule: string, original: Schedule, moved: Schedule): string {
+export function moveRule(rule: string, original: Schedule, moved: Schedule): string {
   const parts = movePattern(
     parseRuleParts(rule),
     toWallTime(original.start, original.timeZone),

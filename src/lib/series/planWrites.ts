@@ -1,6 +1,6 @@
-import type { OccurrenceReference, RecurrenceScope } from '../calendar/types';
+import type { EventDraft, OccurrenceReference, RecurrenceScope } from '../calendar/types';
 import type { Instant } from '../dates/calendarDate';
-import { changeOccurrence, changeSchedule, type ScheduleChanges } from './changeSchedule';
+import { changeOccurrence, changeSchedule } from './changeSchedule';
 import { assertScopeAllowsChanges } from './errors';
 import {
   excludeStarts,
@@ -18,7 +18,7 @@ type Selection = StoredEvent & { originalStart: Instant; isException: boolean };
 
 export type SeriesUpdate = {
   occurrence: OccurrenceReference;
-  changes: ScheduleChanges;
+  changes: Partial<EventDraft>;
   scope: RecurrenceScope;
   deviceTimeZone: string;
 };

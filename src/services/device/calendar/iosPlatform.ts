@@ -1,0 +1,147 @@
+import {
+  type ExpoCalendarEvent,
+  getDefaultCalendarSync,
+  type ModifiableEventProperties,
+} from 'expo-calendar';
+import { getStartInstant } from '../../../lib/calendar/occurrences';
+import type { EventDraft, EventTiming, RecurrenceScope } from '../../../lib/calendar/types';
+import { toCalendarDate, toInstant } from '../../../lib/dates/calendarDate';
+import { moveRule } from '../../../lib/series/changeSchedule';
+import { assertScopeAllowsChanges } from '../../../lib/series/errors';
+import { createSchedule } from '../../../lib/series/schedule';
+import { MILLISECONDS_PER_SECOND } from '../../../lib/series/wallTime';
+import type { CalendarPlatform, NativeOccurrence } from './calendarPlatform';
+import { createAlarms, readAlertOffsets, replaceFirstAlarm } from './iosAlarms';
+import { fromIosRule, toIosRule } from './iosRecurrence';
+
+/** The native `update` accepts `calendarId`, which its TypeScript type omits. */
+type EventFields = Partial<ModifiableEventProperties & Pick<ExpoCalendarEvent, 'calendarId'>>;
+
+function getDefaultCalendarId(): string | null {
+  try {
+    return getDefaultCalendarSync().id;
+  } catch {
+    // It throws if the device has no writable calendar.
+    return null;
+  }
+}
+
+/** An all-day event lasts from local midnight to 23:59:59 of its last day. */
+function toTimingFields(timing: EventTiming): EventFields {
+  const end = timing.allDay ? toInstant(timing.end) - MILLISECONDS_PER_SECOND : timing.end;
+  return {
+    allDay: timing.allDay,
+    startDate: new Date(getStartInstant(timing)).toISOString(),
+    endDate: new Date(end).toISOString(),
+  };
+}
+
+/** An absent field keeps its value and null clears it. */
+function toChangedFields(
+  { occurrence, nativeEvent }: NativeOccurrence,
+  changes: Partial<EventDraft>,
+  timeZone: string,
+): EventFields {
+  const { timing, recurrenceRule, alertOffset, ...content } = changes;
+  const fields: EventFields = { ...content, ...(timing && toTimingFields(timing)) };
+  // An all-day event has no time zone, and would float if it became timed without one.
+  if (occurrence.allDay && timing?.allDay === false) fields.timeZone = timeZone;
+  if (alertOffset !== undefined) fields.alarms = replaceFirstAlarm(nativeEvent, alertOffset);
+  if (recurrenceRule !== undefined) {
+    fields.recurrenceRule = recurrenceRule === null ? null : toIosRule(recurrenceRule, timeZone);
+  }
+  return fields;
+}
+
+function readRule({ occurrence, nativeEvent }: NativeOccurrence, timeZone: string): string | null {
+  const rule = nativeEvent.recurrenceRule;
+  return rule ? fromIosRule(rule, occurrence.allDay, timeZone) : null;
+}
+
+/** Returns the rule that the series needs once `target` has `timing`, or null if it is unchanged. */
+function getMovedRule(
+  target: NativeOccurrence,
+  timing: EventTiming,
+  timeZone: string,
+): EventFields['recurrenceRule'] {
+  const rule = readRule(target, timeZone);
+  if (rule === null) return null;
+  const original = createSchedule(target.occurrence, timeZone, rule);
+  const movedRule = moveRule(rule, original, createSchedule(timing, timeZone));
+  return movedRule === rule ? null : toIosRule(movedRule, timeZone);
+}
+
+/** `instanceStartDate` is omitted, because it can match another event with the same start. */
+function applyScope(
+  { occurrence, nativeEvent }: NativeOccurrence,
+  scope: RecurrenceScope,
+): ExpoCalendarEvent {
+  const includesFuture = occurrence.isRecurring && scope === 'future';
+  return includesFuture ? nativeEvent.getOccurrenceSync({ futureEvents: true }) : nativeEvent;
+}
+
+async function updateEvent(
+  target: NativeOccurrence,
+  changes: Partial<EventDraft>,
+  scope: RecurrenceScope,
+  timeZone: string,
+): Promise<string> {
+  if (target.occurrence.isRecurring) assertScopeAllowsChanges(scope, changes);
+  const { timing, recurrenceRule } = changes;
+  const movesSeries = timing && scope === 'future' && recurrenceRule === undefined;
+  const movedRule = movesSeries ? getMovedRule(target, timing, timeZone) : null;
+  const fields = toChangedFields(target, changes, timeZone);
+  if (movedRule && !movedRule.occurrence) fields.recurrenceRule = movedRule;
+
+  const event = applyScope(target, scope);
+  await event.update(fields);
+
+  // expo-calendar sets the dates before it clears `allDay`, so EventKit can drop their times.
+  if (
+    timing &&
+    fields.timeZone &&
+    (event.startDate !== fields.startDate || event.endDate !== fields.endDate)
+  ) {
+    await event.update(toTimingFields(timing));
+  }
+  // The remaining COUNT is known only after EventKit has split the series.
+  if (movedRule?.occurrence) {
+    const { occurrence, endDate } = event.recurrenceRule ?? movedRule;
+    await event.update({ recurrenceRule: { ...movedRule, occurrence, endDate } });
+  }
+  return event.id;
+}
+
+export function createIosPlatform(getTimeZone: () => string): CalendarPlatform {
+  return {
+    canChangeEventCalendar: true,
+    getDefaultCalendarId,
+    toAllDayDate: toCalendarDate,
+
+    readDetails: async (target) => ({
+      isRecurring: target.occurrence.isRecurring,
+      recurrenceRule: readRule(target, getTimeZone()),
+      alertOffsets: readAlertOffsets(target.nativeEvent),
+    }),
+
+    createEvent: async (
+      { title, location, notes, timing, recurrenceRule, alertOffset },
+      calendar,
+    ) => {
+      const event = await calendar.createEvent({
+        title,
+        ...toTimingFields(timing),
+        ...(location !== null && { location }),
+        ...(notes !== null && { notes }),
+        ...(recurrenceRule !== null && {
+          recurrenceRule: toIosRule(recurrenceRule, getTimeZone()),
+        }),
+        alarms: createAlarms(alertOffset),
+      });
+      return event.id;
+    },
+
+    updateEvent: (target, changes, scope) => updateEvent(target, changes, scope, getTimeZone()),
+    deleteEvent: (target, scope) => applyScope(target, scope).delete(),
+  };
+}
