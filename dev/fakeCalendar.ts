@@ -9,9 +9,15 @@ import { toInstant } from '../src/lib/dates/calendarDate';
 import { planSeriesDeletion, planSeriesUpdate } from '../src/lib/series/planWrites';
 import { createSchedule, toScheduleInstant } from '../src/lib/series/schedule';
 import type { Series, SeriesWrite } from '../src/lib/series/types';
+import { MILLISECONDS_PER_DAY } from '../src/lib/series/wallTime';
 import { createTaskQueue } from '../src/lib/taskQueue';
 import type { CalendarService } from '../src/services/calendar';
-import { expandEvent, type FakeEvent, parseScenarioEvent } from './fakeCalendarEvents';
+import {
+  expandEvent,
+  expandEvents,
+  type FakeEvent,
+  parseScenarioEvent,
+} from './fakeCalendarEvents';
 import {
   applyWrite,
   type EventOverrides,
@@ -61,7 +67,7 @@ function findOccurrence(
 ): CalendarEvent | undefined {
   return events
     .filter((event) => event.id === id)
-    .flatMap((event) => expandEvent(event, toScheduleInstant(start)))
+    .flatMap((event) => expandEvent(event, toScheduleInstant(start) + MILLISECONDS_PER_DAY))
     .find((occurrence) => occurrence.start === start);
 }
 
@@ -73,7 +79,7 @@ export function createFakeCalendar({
   const permission = createFakePermission('calendar', scenario);
   const enqueueWrite = createTaskQueue();
   const scenarioTimeZone = clock.getTimeZone();
-  const parsedEvents = new Map<ScenarioEvent, FakeEvent>();
+  let cache: { inputs: unknown[]; events: FakeEvent[] } | undefined;
 
   function listCalendars(): DeviceCalendar[] {
     permission.assertGranted();
@@ -86,23 +92,28 @@ export function createFakeCalendar({
     }));
   }
 
-  function getParsedEvent(event: ScenarioEvent): FakeEvent {
-    const parsedEvent = parsedEvents.get(event) ?? parseScenarioEvent(event, scenarioTimeZone);
-    parsedEvents.set(event, parsedEvent);
-    return parsedEvent;
-  }
-
   async function readOverrides(): Promise<EventOverrides> {
     return JSON.parse((await storage.getItem(OVERRIDES_KEY)) ?? '{}');
   }
 
+  /** Parses the events again only after a write or a change of `scenario.events`. */
   async function readEvents(): Promise<FakeEvent[]> {
     permission.assertGranted();
-    const overrides = new Map(Object.entries(await readOverrides()));
-    return (scenario.events ?? [])
-      .filter(({ id }) => !overrides.has(id))
-      .map(getParsedEvent)
-      .concat([...overrides.values()].filter((event) => event !== null));
+    const overrides = await readOverrides();
+    const scenarioEvents = scenario.events ?? [];
+    const inputs = [JSON.stringify(overrides), ...scenarioEvents];
+    if (
+      cache?.inputs.length === inputs.length &&
+      cache.inputs.every((input, index) => input === inputs[index])
+    ) {
+      return cache.events;
+    }
+    const events = scenarioEvents
+      .filter(({ id }) => !Object.hasOwn(overrides, id))
+      .map((event) => parseScenarioEvent(event, scenarioTimeZone))
+      .concat(Object.values(overrides).filter((event) => event !== null));
+    cache = { inputs, events };
+    return events;
   }
 
   function assertWritable(calendarId: string): void {
@@ -146,12 +157,7 @@ export function createFakeCalendar({
     listEvents: async (range) => {
       if (scenario.eventReadMode === 'failing') throw new Error('eventReadMode is "failing"');
       if (scenario.eventReadMode === 'pending') await new Promise(() => undefined);
-      const rangeEnd = toInstant(range.end);
-      const events = await readEvents();
-      return filterEventsInRange(
-        events.flatMap((event) => expandEvent(event, rangeEnd)),
-        range,
-      );
+      return filterEventsInRange(expandEvents(await readEvents(), toInstant(range.end)), range);
     },
     getEventDetails: async (reference) => {
       const events = await readEvents();

@@ -18,9 +18,9 @@ export type FakeEvent = StoredEvent &
   };
 
 /** A series is expanded this far past the requested end, so that paging reuses the result. */
-const EXPANSION_MARGIN = 90 * MILLISECONDS_PER_DAY;
+const EXPANSION_MARGIN = 366 * MILLISECONDS_PER_DAY;
 
-const expansionCache = new WeakMap<FakeEvent, { end: Instant; occurrences: CalendarEvent[] }>();
+const expansionCache = new WeakMap<FakeEvent[], { end: Instant; occurrences: CalendarEvent[] }>();
 
 export function parseScenarioEvent(event: ScenarioEvent, timeZone: string): FakeEvent {
   const timing: EventTiming = event.allDay
@@ -51,15 +51,22 @@ function createOccurrence(event: FakeEvent, start: Instant): CalendarEvent {
   };
 }
 
-/** Returns the occurrences of `event` that start up to `minimumEnd`, and possibly later ones. */
+/** Returns the occurrences of `event` that start before `minimumEnd`, and possibly later ones. */
 export function expandEvent(event: FakeEvent, minimumEnd: Instant): CalendarEvent[] {
-  const cached = expansionCache.get(event);
-  if (cached && cached.end >= minimumEnd + MILLISECONDS_PER_DAY) return cached.occurrences;
+  const { schedule } = event;
+  const starts = isRecurringSchedule(schedule)
+    ? listOccurrenceStarts(schedule, minimumEnd)
+    : [schedule.start];
+  return starts.map((start) => createOccurrence(event, start));
+}
 
-  const isRecurring = isRecurringSchedule(event.schedule);
-  const end = isRecurring ? minimumEnd + EXPANSION_MARGIN : Infinity;
-  const starts = isRecurring ? listOccurrenceStarts(event.schedule, end) : [event.schedule.start];
-  const occurrences = starts.map((start) => createOccurrence(event, start));
-  expansionCache.set(event, { end, occurrences });
+/** Applies `expandEvent` to all `events`. The result is cached by the identity of `events`. */
+export function expandEvents(events: FakeEvent[], minimumEnd: Instant): CalendarEvent[] {
+  const cached = expansionCache.get(events);
+  if (cached && cached.end >= minimumEnd) return cached.occurrences;
+
+  const end = minimumEnd + EXPANSION_MARGIN;
+  const occurrences = events.flatMap((event) => expandEvent(event, end));
+  expansionCache.set(events, { end, occurrences });
   return occurrences;
 }

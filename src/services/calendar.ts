@@ -21,6 +21,7 @@ export type CalendarService = PermissionService & {
   createEvent: (draft: EventDraft) => Promise<OccurrenceReference>;
   /**
    * Writes only the fields in `changes`, where `timing` is the new timing of `occurrence`.
+   * A new `recurrenceRule` starts at `occurrence`, and on a series it requires scope `future`.
    * Resolves to the reference of the changed occurrence, whose id can differ.
    */
   updateEvent: (

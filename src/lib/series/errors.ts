@@ -10,7 +10,9 @@ export function assertScopeAllowsChanges(
   scope: RecurrenceScope,
   changes: Partial<EventDraft>,
 ): void {
-  if (scope === 'this' && changes.recurrenceRule !== undefined) {
-    throw new UnsupportedSeriesChangeError('A change of recurrenceRule requires scope "future"');
+  const seriesFields = ['recurrenceRule', 'calendarId'] as const;
+  const changedField = seriesFields.find((field) => changes[field] !== undefined);
+  if (scope === 'this' && changedField) {
+    throw new UnsupportedSeriesChangeError(`A change of ${changedField} requires scope "future"`);
   }
 }

@@ -1,10 +1,24 @@
 import ICAL from 'ical.js';
 import type { Instant } from '../dates/calendarDate';
-import { formatRuleParts, getUntilInstant, parseRuleParts } from './ruleParts';
-import type { Schedule } from './schedule';
+import { formatRuleParts, getUntilInstant, parseRuleParts, type RuleParts } from './ruleParts';
+import { type Schedule, toUtcCalendarDate } from './schedule';
 import { fromWallTime, toWallTime, type WallTime } from './wallTime';
 
 type ExpansionLimits = { before?: WallTime; maxCount?: number };
+
+/** Returns false for the combinations of `parts` for which ical.js generates too many starts. */
+export function canExpandExactly({ FREQ, BYDAY, BYMONTH, BYSETPOS, BYWEEKNO }: RuleParts): boolean {
+  const selectsWithinMonth = FREQ === 'MONTHLY' || (FREQ === 'YEARLY' && BYMONTH !== undefined);
+  if (BYWEEKNO || (BYSETPOS && !BYDAY)) return false;
+  return selectsWithinMonth || !(BYSETPOS || /\d/.test(BYDAY ?? ''));
+}
+
+/** Returns the day of the month on which every start of a yearly rule falls, if there is one. */
+function getFixedDayOfMonth(parts: RuleParts, firstStart: WallTime): number | null {
+  if (parts.FREQ !== 'YEARLY' || parts.BYDAY || parts.BYYEARDAY || parts.BYWEEKNO) return null;
+  const day = new Date(firstStart).getUTCDate();
+  return Number(parts.BYMONTHDAY ?? day) === day ? day : null;
+}
 
 /**
  * Returns the starts that DTSTART and RRULE generate, ignoring RDATE and EXDATE. DTSTART is always
@@ -25,6 +39,7 @@ export function listRuleStarts(
   ).iterator(ICAL.Time.fromDateTimeString(new Date(firstStart).toISOString().slice(0, 19)));
   const until = parts.UNTIL ? toWallTime(getUntilInstant(parts, timeZone), timeZone) : Infinity;
   const count = Math.min(maxCount, Number(parts.COUNT ?? Infinity));
+  const fixedDay = getFixedDayOfMonth(parts, firstStart);
 
   const starts = [firstStart];
   for (let time = iterator.next(); time && starts.length < count; time = iterator.next()) {
@@ -37,7 +52,9 @@ export function listRuleStarts(
       time.second,
     );
     if (nextStart > until || nextStart >= before) break;
-    if (nextStart > firstStart) starts.push(nextStart);
+    // ical.js turns 29 February into 1 March in common years, which RFC 5545 skips.
+    const hasOverflowed = fixedDay !== null && time.day !== fixedDay;
+    if (nextStart > firstStart && !hasOverflowed) starts.push(nextStart);
   }
   return starts;
 }

@@ -1,5 +1,6 @@
 import type { Instant } from '../dates/calendarDate';
-import { listRuleStarts } from './expandSchedule';
+import { UnsupportedSeriesChangeError } from './errors';
+import { canExpandExactly, listRuleStarts } from './expandSchedule';
 import { formatDateValue, formatRuleParts, getUntilInstant, parseRuleParts } from './ruleParts';
 import type { Schedule } from './schedule';
 import {
@@ -22,6 +23,11 @@ function splitRule(
   if (rule === null) return { past: { start, rule } };
 
   const parts = parseRuleParts(rule);
+  const isAddedStart = schedule.addedStarts.includes(splitStart);
+  if ((parts.COUNT || isAddedStart) && !canExpandExactly(parts)) {
+    throw new UnsupportedSeriesChangeError(`Cannot count the occurrences of rule "${rule}"`);
+  }
+
   const splitWallTime = toWallTime(splitStart, timeZone);
   const pastStarts = listRuleStarts(schedule, { before: splitWallTime });
   const futureCount = Number(parts.COUNT ?? Infinity) - pastStarts.length;
@@ -31,7 +37,7 @@ function splitRule(
 
   let futureStart = splitStart;
   // An RDATE cannot become DTSTART, from which the rule takes its time and phase.
-  if (schedule.addedStarts.includes(splitStart)) {
+  if (isAddedStart) {
     const nextStart = listRuleStarts(schedule, { maxCount: pastStarts.length + 1 })[
       pastStarts.length
     ];
@@ -39,23 +45,21 @@ function splitRule(
     futureStart = fromWallTime(nextStart, timeZone);
   }
 
-  if (parts.COUNT) {
-    return {
-      past: { start, rule: formatRuleParts({ ...parts, COUNT: String(pastStarts.length) }) },
-      future: {
-        start: futureStart,
-        rule: formatRuleParts({ ...parts, COUNT: String(futureCount) }),
-      },
-    };
-  }
-  // Calendar apps display UNTIL as a date, so it is on the previous day where possible.
+  // The past ends with UNTIL even if the rule has COUNT, so that it never depends on a computed
+  // count. Calendar apps display UNTIL as a date, so it is on the previous day where possible.
   const previousDayEnd =
     getEpochDay(splitWallTime) * MILLISECONDS_PER_DAY - MILLISECONDS_PER_SECOND;
-  const until = fromWallTime(Math.max(previousDayEnd, ...pastStarts.slice(-1)), timeZone);
-  return {
-    past: { start, rule: formatRuleParts({ ...parts, UNTIL: formatDateValue(until, allDay) }) },
-    future: { start: futureStart, rule },
-  };
+  const until = fromWallTime(
+    Math.max(previousDayEnd, pastStarts.at(-1) ?? previousDayEnd),
+    timeZone,
+  );
+  const pastRule = formatRuleParts({
+    ...parts,
+    COUNT: undefined,
+    UNTIL: formatDateValue(until, allDay),
+  });
+  const futureRule = parts.COUNT ? formatRuleParts({ ...parts, COUNT: String(futureCount) }) : rule;
+  return { past: { start, rule: pastRule }, future: { start: futureStart, rule: futureRule } };
 }
 
 /**

@@ -43,7 +43,8 @@ function toChangedFields(
   timeZone: string,
 ): EventFields {
   const { timing, recurrenceRule, alertOffset, ...content } = changes;
-  const fields: EventFields = { ...content, ...(timing && toTimingFields(timing)) };
+  // The TypeScript type of `notes` omits null, which the native `update` accepts.
+  const fields = { ...content, ...(timing && toTimingFields(timing)) } as EventFields;
   // An all-day event has no time zone, and would float if it became timed without one.
   if (occurrence.allDay && timing?.allDay === false) fields.timeZone = timeZone;
   if (alertOffset !== undefined) fields.alarms = replaceFirstAlarm(nativeEvent, alertOffset);
@@ -131,6 +132,7 @@ export function createIosPlatform(getTimeZone: () => string): CalendarPlatform {
       const event = await calendar.createEvent({
         title,
         ...toTimingFields(timing),
+        ...(!timing.allDay && { timeZone: getTimeZone() }),
         ...(location !== null && { location }),
         ...(notes !== null && { notes }),
         ...(recurrenceRule !== null && {
