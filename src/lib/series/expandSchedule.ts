@@ -1,16 +1,19 @@
 import ICAL from 'ical.js';
 import type { Instant } from '../dates/calendarDate';
 import { formatRuleParts, getUntilInstant, parseRuleParts, type RuleParts } from './ruleParts';
-import { type Schedule, toUtcCalendarDate } from './schedule';
+import type { Schedule } from './schedule';
 import { fromWallTime, toWallTime, type WallTime } from './wallTime';
 
 type ExpansionLimits = { before?: WallTime; maxCount?: number };
 
-/** Returns false for the combinations of `parts` for which ical.js generates too many starts. */
-export function canExpandExactly({ FREQ, BYDAY, BYMONTH, BYSETPOS, BYWEEKNO }: RuleParts): boolean {
-  const selectsWithinMonth = FREQ === 'MONTHLY' || (FREQ === 'YEARLY' && BYMONTH !== undefined);
-  if (BYWEEKNO || (BYSETPOS && !BYDAY)) return false;
-  return selectsWithinMonth || !(BYSETPOS || /\d/.test(BYDAY ?? ''));
+/** Returns false for the combinations of `parts` that ical.js expands incorrectly. */
+export function canExpandExactly(parts: RuleParts): boolean {
+  const { FREQ, BYDAY, BYMONTH, BYMONTHDAY, BYSETPOS, BYWEEKNO } = parts;
+  if (BYWEEKNO || (FREQ === 'MONTHLY' && BYMONTH)) return false;
+  const selectsWithinOneMonth =
+    FREQ === 'MONTHLY' || (FREQ === 'YEARLY' && BYMONTH !== undefined && !BYMONTH.includes(','));
+  if (BYSETPOS) return selectsWithinOneMonth && BYDAY !== undefined && !BYMONTHDAY;
+  return FREQ !== 'YEARLY' || selectsWithinOneMonth || (!BYDAY && !BYMONTHDAY);
 }
 
 /** Returns the day of the month on which every start of a yearly rule falls, if there is one. */

@@ -11,6 +11,9 @@ export type WallTime = number;
 export const MILLISECONDS_PER_SECOND = 1000;
 export const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 
+/** A `timeZone` value that stands for the zone that `Date` uses. */
+export const LOCAL_TIME_ZONE = 'local';
+
 const FIXED_OFFSET_TIME_ZONE = /^GMT([+-])(\d{1,2}):?(\d{2})?$/;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -36,6 +39,9 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat {
 /** Returns the milliseconds by which `timeZone` is ahead of UTC at `instant`. */
 function getUtcOffset(instant: Instant, timeZone: string): number {
   if (timeZone === 'UTC') return 0;
+  if (timeZone === LOCAL_TIME_ZONE) {
+    return -new Date(instant).getTimezoneOffset() * MILLISECONDS_PER_MINUTE;
+  }
   const [, sign, hours, minutes = 0] = FIXED_OFFSET_TIME_ZONE.exec(timeZone) ?? [];
   if (sign) {
     const offset = (Number(hours) * MINUTES_PER_HOUR + Number(minutes)) * MILLISECONDS_PER_MINUTE;

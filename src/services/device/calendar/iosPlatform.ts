@@ -9,7 +9,7 @@ import { toCalendarDate, toInstant } from '../../../lib/dates/calendarDate';
 import { moveRule } from '../../../lib/series/changeSchedule';
 import { assertScopeAllowsChanges } from '../../../lib/series/errors';
 import { createSchedule } from '../../../lib/series/schedule';
-import { MILLISECONDS_PER_SECOND } from '../../../lib/series/wallTime';
+import { LOCAL_TIME_ZONE, MILLISECONDS_PER_SECOND } from '../../../lib/series/wallTime';
 import type { CalendarPlatform, NativeOccurrence } from './calendarPlatform';
 import { createAlarms, readAlertOffsets, replaceFirstAlarm } from './iosAlarms';
 import { fromIosRule, toIosRule } from './iosRecurrence';
@@ -49,27 +49,27 @@ function toChangedFields(
   if (occurrence.allDay && timing?.allDay === false) fields.timeZone = timeZone;
   if (alertOffset !== undefined) fields.alarms = replaceFirstAlarm(nativeEvent, alertOffset);
   if (recurrenceRule !== undefined) {
-    fields.recurrenceRule = recurrenceRule === null ? null : toIosRule(recurrenceRule, timeZone);
+    fields.recurrenceRule = recurrenceRule === null ? null : toIosRule(recurrenceRule);
   }
   return fields;
 }
 
-function readRule({ occurrence, nativeEvent }: NativeOccurrence, timeZone: string): string | null {
+function readRule({ occurrence, nativeEvent }: NativeOccurrence): string | null {
   const rule = nativeEvent.recurrenceRule;
-  return rule ? fromIosRule(rule, occurrence.allDay, timeZone) : null;
+  return rule ? fromIosRule(rule, occurrence.allDay) : null;
 }
 
 /** Returns the rule that the series needs once `target` has `timing`, or null if it is unchanged. */
 function getMovedRule(
   target: NativeOccurrence,
   timing: EventTiming,
-  timeZone: string,
 ): EventFields['recurrenceRule'] {
-  const rule = readRule(target, timeZone);
+  const rule = readRule(target);
   if (rule === null) return null;
-  const original = createSchedule(target.occurrence, timeZone, rule);
-  const movedRule = moveRule(rule, original, createSchedule(timing, timeZone));
-  return movedRule === rule ? null : toIosRule(movedRule, timeZone);
+  // expo-calendar reports only a localized abbreviation of the event's own time zone.
+  const original = createSchedule(target.occurrence, LOCAL_TIME_ZONE, rule);
+  const movedRule = moveRule(rule, original, createSchedule(timing, LOCAL_TIME_ZONE));
+  return movedRule === rule ? null : toIosRule(movedRule);
 }
 
 /** `instanceStartDate` is omitted, because it can match another event with the same start. */
@@ -90,7 +90,7 @@ async function updateEvent(
   if (target.occurrence.isRecurring) assertScopeAllowsChanges(scope, changes);
   const { timing, recurrenceRule } = changes;
   const movesSeries = timing && scope === 'future' && recurrenceRule === undefined;
-  const movedRule = movesSeries ? getMovedRule(target, timing, timeZone) : null;
+  const movedRule = movesSeries ? getMovedRule(target, timing) : null;
   const fields = toChangedFields(target, changes, timeZone);
   if (movedRule && !movedRule.occurrence) fields.recurrenceRule = movedRule;
 
@@ -98,11 +98,8 @@ async function updateEvent(
   await event.update(fields);
 
   // expo-calendar sets the dates before it clears `allDay`, so EventKit can drop their times.
-  if (
-    timing &&
-    fields.timeZone &&
-    (event.startDate !== fields.startDate || event.endDate !== fields.endDate)
-  ) {
+  const becameTimed = target.occurrence.allDay && timing?.allDay === false;
+  if (becameTimed && (event.startDate !== fields.startDate || event.endDate !== fields.endDate)) {
     await event.update(toTimingFields(timing));
   }
   // The remaining COUNT is known only after EventKit has split the series.
@@ -121,7 +118,7 @@ export function createIosPlatform(getTimeZone: () => string): CalendarPlatform {
 
     readDetails: async (target) => ({
       isRecurring: target.occurrence.isRecurring,
-      recurrenceRule: readRule(target, getTimeZone()),
+      recurrenceRule: readRule(target),
       alertOffsets: readAlertOffsets(target.nativeEvent),
     }),
 
@@ -136,7 +133,7 @@ export function createIosPlatform(getTimeZone: () => string): CalendarPlatform {
         ...(location !== null && { location }),
         ...(notes !== null && { notes }),
         ...(recurrenceRule !== null && {
-          recurrenceRule: toIosRule(recurrenceRule, getTimeZone()),
+          recurrenceRule: toIosRule(recurrenceRule),
         }),
         alarms: createAlarms(alertOffset),
       });

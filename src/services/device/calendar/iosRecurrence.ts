@@ -7,18 +7,18 @@ import {
   parseWeekdayEntry,
   WEEKDAY_CODES,
 } from '../../../lib/series/ruleParts';
-import { toWallTime } from '../../../lib/series/wallTime';
+import { LOCAL_TIME_ZONE, toWallTime } from '../../../lib/series/wallTime';
 
 /** expo-calendar reads weekdays as Sunday = 1 to Saturday = 7, but writes Monday = 1 to Sunday = 7. */
 const WRITTEN_SUNDAY = 7;
 
-function formatUntil(endDate: string | Date, allDay: boolean, timeZone: string): string {
+function formatUntil(endDate: string | Date, allDay: boolean): string {
   const until = new Date(endDate).getTime();
-  return formatDateValue(allDay ? toWallTime(until, timeZone) : until, allDay);
+  return formatDateValue(allDay ? toWallTime(until, LOCAL_TIME_ZONE) : until, allDay);
 }
 
 /** Converts a `rule` that was read from EventKit to an RRULE value. */
-export function fromIosRule(rule: RecurrenceRule, allDay: boolean, timeZone: string): string {
+export function fromIosRule(rule: RecurrenceRule, allDay: boolean): string {
   return formatRuleParts({
     FREQ: rule.frequency.toUpperCase(),
     INTERVAL: rule.interval === 1 ? undefined : rule.interval?.toString(),
@@ -32,7 +32,7 @@ export function fromIosRule(rule: RecurrenceRule, allDay: boolean, timeZone: str
       .join(','),
     BYSETPOS: rule.setPositions?.join(','),
     COUNT: rule.occurrence?.toString(),
-    UNTIL: rule.endDate ? formatUntil(rule.endDate, allDay, timeZone) : undefined,
+    UNTIL: rule.endDate ? formatUntil(rule.endDate, allDay) : undefined,
   });
 }
 
@@ -41,7 +41,7 @@ function parseNumbers(list: string): number[] {
 }
 
 /** Converts the RRULE value `rule` to the form that expo-calendar writes to EventKit. */
-export function toIosRule(rule: string, timeZone: string): RecurrenceRule {
+export function toIosRule(rule: string): RecurrenceRule {
   const parts = parseRuleParts(rule);
   const {
     FREQ = '',
@@ -69,6 +69,6 @@ export function toIosRule(rule: string, timeZone: string): RecurrenceRule {
     }),
     ...(BYSETPOS && { setPositions: parseNumbers(BYSETPOS) }),
     ...(COUNT && { occurrence: Number(COUNT) }),
-    ...(UNTIL && { endDate: new Date(getUntilInstant(parts, timeZone)).toISOString() }),
+    ...(UNTIL && { endDate: new Date(getUntilInstant(parts, LOCAL_TIME_ZONE)).toISOString() }),
   };
 }

@@ -1,7 +1,8 @@
 import type { RecurrenceRule } from 'expo-calendar';
+import { setTimeZone } from '../../../../../test/timeZone';
 import { fromIosRule, toIosRule } from '../iosRecurrence';
 
-const TIME_ZONE = 'America/Los_Angeles';
+beforeEach(() => setTimeZone('America/Los_Angeles'));
 
 it.each([
   [
@@ -29,13 +30,13 @@ it.each([
     { frequency: 'daily', occurrence: null, endDate: '2026-06-13T06:59:59.000Z' },
   ],
 ])('reads %s', (expected, rule) => {
-  expect(fromIosRule(rule as RecurrenceRule, false, TIME_ZONE)).toBe(expected);
+  expect(fromIosRule(rule as RecurrenceRule, false)).toBe(expected);
 });
 
 it('reads the end of an all-day series as a local date', () => {
   const rule = { frequency: 'daily', endDate: '2026-06-13T06:59:59.000Z' } as RecurrenceRule;
 
-  expect(fromIosRule(rule, true, TIME_ZONE)).toBe('FREQ=DAILY;UNTIL=20260612');
+  expect(fromIosRule(rule, true)).toBe('FREQ=DAILY;UNTIL=20260612');
 });
 
 it.each([
@@ -45,5 +46,5 @@ it.each([
   ['FREQ=DAILY;INTERVAL=3;COUNT=5', { frequency: 'daily', interval: 3, occurrence: 5 }],
   ['FREQ=DAILY;UNTIL=20260612', { endDate: '2026-06-13T06:59:59.000Z' }],
 ])('writes %s', (rule, expected) => {
-  expect(toIosRule(rule, TIME_ZONE)).toMatchObject(expected);
+  expect(toIosRule(rule)).toMatchObject(expected);
 });

@@ -1,9 +1,8 @@
-import { getCalendars, getDefaultCalendarSync } from 'expo-calendar';
+import { getDefaultCalendarSync } from 'expo-calendar';
 import { buildDraft, buildHourTiming } from '../../../../../test/builders/series';
-import { getTimeZone, setTimeZone } from '../../../../../test/timeZone';
+import { setTimeZone } from '../../../../../test/timeZone';
 import { getDayRange } from '../../../../lib/dates/ranges';
-import { createCalendarService } from '../createCalendarService';
-import { createIosPlatform } from '../iosPlatform';
+import { MARCH_16, MARCH_17_FIELDS, MOVE_TO_17, setUpIos } from './iosSupport';
 
 jest.mock('expo-calendar', () => ({
   EntityTypes: { EVENT: 'event' },
@@ -11,53 +10,7 @@ jest.mock('expo-calendar', () => ({
   getDefaultCalendarSync: jest.fn(),
 }));
 
-const MARCH_16 = { id: 'event', calendarId: '1', start: Date.parse('2026-03-16T09:00Z') };
-const MOVE_TO_17 = { timing: buildHourTiming('2026-03-17T09:00Z') };
-const MARCH_17_FIELDS = {
-  allDay: false,
-  startDate: '2026-03-17T09:00:00.000Z',
-  endDate: '2026-03-17T10:00:00.000Z',
-};
 const JUNE_12 = { allDay: true, start: '2026-06-12', end: '2026-06-13' } as const;
-
-/** Monday is 2 in a rule that is read, and 1 in a rule that is written. */
-function buildWeeklyRule(weekdayNumbers: number[], end = {}) {
-  const daysOfTheWeek = weekdayNumbers.map((dayOfTheWeek) => ({ dayOfTheWeek, weekNumber: 0 }));
-  return { frequency: 'weekly', interval: 1, daysOfTheWeek, ...end };
-}
-
-/** By default the event is the occurrence on 16 March 2026 of a series on Mondays. */
-function setUpIos(fields = {}, futureFields = {}) {
-  const futureEvents = { id: 'split', update: jest.fn(), delete: jest.fn(), ...futureFields };
-  const event = {
-    id: 'event',
-    calendarId: '1',
-    title: 'Stand-up',
-    location: null,
-    notes: null,
-    alarms: null,
-    status: 'none',
-    allDay: false,
-    startDate: '2026-03-16T09:00:00.000Z',
-    endDate: '2026-03-16T10:00:00.000Z',
-    recurrenceRule: buildWeeklyRule([2], { endDate: null, occurrence: null }),
-    update: jest.fn(),
-    delete: jest.fn(),
-    getOccurrenceSync: jest.fn(() => futureEvents),
-    ...fields,
-  };
-  const createEvent = jest.fn(async (_fields: object) => ({ id: 'created' }));
-  jest.mocked(getCalendars).mockResolvedValue([
-    { id: '1', allowsModifications: true, listEvents: async () => [event], createEvent },
-    { id: '2', allowsModifications: true, listEvents: async () => [] },
-  ] as never);
-  return {
-    service: createCalendarService(createIosPlatform(getTimeZone)),
-    event,
-    futureEvents,
-    createEvent,
-  };
-}
 
 describe.each([
   ['Australia/Brisbane', '2026-06-11T14:00:00.000Z', '2026-06-12T13:59:59.000Z'],
@@ -238,71 +191,5 @@ describe('writing one event', () => {
       [{ ...MARCH_17_FIELDS, timeZone: 'Europe/London' }],
       [MARCH_17_FIELDS],
     ]);
-  });
-});
-
-describe('writing all future events', () => {
-  it('renames them without sending the rule', async () => {
-    const { service, futureEvents } = setUpIos({
-      recurrenceRule: buildWeeklyRule([2, 4, 6], { occurrence: 12 }),
-    });
-
-    await service.updateEvent(MARCH_16, { title: 'Review' }, 'future');
-
-    expect(futureEvents.update.mock.calls).toEqual([[{ title: 'Review' }]]);
-  });
-
-  it('resolves to the id of the new series', async () => {
-    expect(await setUpIos().service.updateEvent(MARCH_16, { title: 'Review' }, 'future')).toEqual({
-      ...MARCH_16,
-      id: 'split',
-    });
-  });
-
-  it('deletes them without looking the occurrence up by start', async () => {
-    const { service, event, futureEvents } = setUpIos();
-
-    await service.deleteEvent(MARCH_16, 'future');
-
-    expect(event.getOccurrenceSync).toHaveBeenCalledWith({ futureEvents: true });
-    expect(futureEvents.delete).toHaveBeenCalled();
-  });
-
-  it.each([
-    [
-      'moves the weekdays with the start',
-      MOVE_TO_17,
-      { ...MARCH_17_FIELDS, recurrenceRule: buildWeeklyRule([2]) },
-    ],
-    ['removes the rule', { recurrenceRule: null }, { recurrenceRule: null }],
-  ])('%s', async (_, changes, expectedFields) => {
-    const { service, futureEvents } = setUpIos();
-
-    await service.updateEvent(MARCH_16, changes, 'future');
-
-    expect(futureEvents.update.mock.calls).toEqual([[expectedFields]]);
-  });
-
-  it('sends no rule when only the time changes', async () => {
-    const { service, futureEvents } = setUpIos({
-      recurrenceRule: buildWeeklyRule([2], { endDate: '2026-04-30T22:59:59.000Z' }),
-    });
-
-    await service.updateEvent(MARCH_16, { timing: buildHourTiming('2026-03-16T11:00Z') }, 'future');
-
-    expect(futureEvents.update.mock.lastCall[0]).not.toHaveProperty('recurrenceRule');
-  });
-
-  it('moves the weekdays of a counted series with its remaining count', async () => {
-    const { service, futureEvents } = setUpIos(
-      { recurrenceRule: buildWeeklyRule([2], { occurrence: 4 }) },
-      { recurrenceRule: buildWeeklyRule([2], { occurrence: 2 }) },
-    );
-
-    await service.updateEvent(MARCH_16, { timing: buildHourTiming('2026-03-19T09:00Z') }, 'future');
-
-    expect(futureEvents.update).toHaveBeenLastCalledWith({
-      recurrenceRule: buildWeeklyRule([4], { occurrence: 2 }),
-    });
   });
 });

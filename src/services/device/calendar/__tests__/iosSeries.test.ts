@@ -1,0 +1,70 @@
+import { buildHourTiming } from '../../../../../test/builders/series';
+import { buildWeeklyRule, MARCH_16, MARCH_17_FIELDS, MOVE_TO_17, setUpIos } from './iosSupport';
+
+jest.mock('expo-calendar', () => ({ EntityTypes: { EVENT: 'event' }, getCalendars: jest.fn() }));
+
+describe('writing all future events', () => {
+  it('renames them without sending the rule', async () => {
+    const { service, futureEvents } = setUpIos({
+      recurrenceRule: buildWeeklyRule([2, 4, 6], { occurrence: 12 }),
+    });
+
+    await service.updateEvent(MARCH_16, { title: 'Review' }, 'future');
+
+    expect(futureEvents.update.mock.calls).toEqual([[{ title: 'Review' }]]);
+  });
+
+  it('resolves to the id of the new series', async () => {
+    expect(await setUpIos().service.updateEvent(MARCH_16, { title: 'Review' }, 'future')).toEqual({
+      ...MARCH_16,
+      id: 'split',
+    });
+  });
+
+  it('deletes them without looking the occurrence up by start', async () => {
+    const { service, event, futureEvents } = setUpIos();
+
+    await service.deleteEvent(MARCH_16, 'future');
+
+    expect(event.getOccurrenceSync).toHaveBeenCalledWith({ futureEvents: true });
+    expect(futureEvents.delete).toHaveBeenCalled();
+  });
+
+  it.each([
+    [
+      'moves the weekdays with the start',
+      MOVE_TO_17,
+      { ...MARCH_17_FIELDS, recurrenceRule: buildWeeklyRule([2]) },
+    ],
+    ['removes the rule', { recurrenceRule: null }, { recurrenceRule: null }],
+  ])('%s', async (_, changes, expectedFields) => {
+    const { service, futureEvents } = setUpIos();
+
+    await service.updateEvent(MARCH_16, changes, 'future');
+
+    expect(futureEvents.update.mock.calls).toEqual([[expectedFields]]);
+  });
+
+  it('sends no rule when only the time changes', async () => {
+    const { service, futureEvents } = setUpIos({
+      recurrenceRule: buildWeeklyRule([2], { endDate: '2026-04-30T22:59:59.000Z' }),
+    });
+
+    await service.updateEvent(MARCH_16, { timing: buildHourTiming('2026-03-16T11:00Z') }, 'future');
+
+    expect(futureEvents.update.mock.lastCall[0]).not.toHaveProperty('recurrenceRule');
+  });
+
+  it('moves the weekdays of a counted series with its remaining count', async () => {
+    const { service, futureEvents } = setUpIos(
+      { recurrenceRule: buildWeeklyRule([2], { occurrence: 4 }) },
+      { recurrenceRule: buildWeeklyRule([2], { occurrence: 2 }) },
+    );
+
+    await service.updateEvent(MARCH_16, { timing: buildHourTiming('2026-03-19T09:00Z') }, 'future');
+
+    expect(futureEvents.update).toHaveBeenLastCalledWith({
+      recurrenceRule: buildWeeklyRule([4], { occurrence: 2 }),
+    });
+  });
+});
