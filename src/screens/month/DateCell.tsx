@@ -7,13 +7,12 @@ import { useCalendarActions } from '../../components/events/useCalendarActions';
 import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/locale';
+import { useIsNarrowWindow } from '../../hooks/narrowWindow';
 import type { CalendarDate } from '../../lib/dates/calendarDate';
 import type { DayMarkers } from '../../lib/month/monthSummary';
 import type { CalendarViewNavigation } from '../../navigation/types';
 import { useServices } from '../../services/services';
 import { opacity, spacing } from '../../theme';
-
-const DOT_SIZE = 6;
 
 type Props = { date: CalendarDate; isInMonth: boolean; markers: DayMarkers | undefined };
 
@@ -23,6 +22,7 @@ export function DateCell({ date, isInMonth, markers }: Props): ReactNode {
   const { formatCount, formatDate } = useFormatters();
   const { openNewEvent } = useCalendarActions();
   const { haptics } = useServices();
+  const dotSize = useIsNarrowWindow() ? 5 : 6;
   const isToday = date === useToday();
   const numberColor = isInMonth ? 'text' : 'secondary';
   const labelParts = [
@@ -48,7 +48,7 @@ export function DateCell({ date, isInMonth, markers }: Props): ReactNode {
       <DateDisc date={date} size={34} color={isToday ? 'accent' : numberColor} isFilled={isToday} />
       <View style={[styles.dots, !isInMonth && styles.dimmed]}>
         {markers?.dotColors.map((color, index) => (
-          <ColorDot key={index} color={color} size={DOT_SIZE} />
+          <ColorDot key={index} color={color} size={dotSize} />
         ))}
       </View>
     </Touchable>
@@ -57,6 +57,6 @@ export function DateCell({ date, isInMonth, markers }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   cell: { flex: 1, height: 60, alignItems: 'center', gap: spacing.xs, paddingTop: 6 },
-  dots: { flexDirection: 'row', gap: 3 },
+  dots: { flexDirection: 'row', gap: 2 },
   dimmed: { opacity: opacity.disabled },
 });

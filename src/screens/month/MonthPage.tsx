@@ -1,24 +1,22 @@
 import { type ReactNode, useMemo } from 'react';
 import { EventRow } from '../../components/events/EventRow';
-import { useCalendarActions } from '../../components/events/useCalendarActions';
 import { GroupedList } from '../../components/GroupedList';
-import { EmptyState } from '../../components/states/EmptyState';
 import { QueryContent } from '../../components/states/QueryContent';
 import { SkeletonList } from '../../components/states/SkeletonList';
 import { useToday } from '../../hooks/clock';
 import { useEvents } from '../../hooks/events/eventQueries';
 import { useFormatters } from '../../hooks/locale';
 import { useSettings } from '../../hooks/settings';
-import { getOccurrenceKey } from '../../lib/calendar/occurrences';
+import { filterEventsInRange, getOccurrenceKey } from '../../lib/calendar/occurrences';
 import { type CalendarDate, containsDate } from '../../lib/dates/calendarDate';
 import { getMonthGrid } from '../../lib/dates/monthGrid';
 import { getAgendaRange, summarizeMonth } from '../../lib/month/monthSummary';
 import { DateGrid } from './DateGrid';
+import { EmptyAgenda } from './EmptyAgenda';
 
 /** The grid is the list's header, so that the events are reachable on a small phone. */
 export function MonthPage({ monthStart }: { monthStart: CalendarDate }): ReactNode {
   const { formatDate } = useFormatters();
-  const { openNewEvent } = useCalendarActions();
   const { weekStart } = useSettings();
   const today = useToday();
   const grid = useMemo(() => getMonthGrid(monthStart, weekStart), [monthStart, weekStart]);
@@ -33,7 +31,6 @@ export function MonthPage({ monthStart }: { monthStart: CalendarDate }): ReactNo
   const isCurrentMonth = containsDate(grid.month, today);
   const header = isCurrentMonth ? `Coming up in ${monthName}` : `Events in ${monthName}`;
   const items = summary?.agendaEvents ?? [];
-  const newEventDate = getAgendaRange(grid.month, today).start;
 
   return (
     <GroupedList
@@ -47,13 +44,8 @@ export function MonthPage({ monthStart }: { monthStart: CalendarDate }): ReactNo
           errorTitle="Couldn’t load your events"
           skeleton={<SkeletonList rowCount={4} />}
         >
-          {() => (
-            <EmptyState
-              icon="calendar"
-              title={isCurrentMonth ? 'Nothing coming up' : `No events in ${monthName}`}
-              message="Touch and hold a date to plan something."
-              action={{ label: 'Add first event', onPress: () => openNewEvent(newEventDate) }}
-            />
+          {(loadedEvents) => (
+<EmptyAgenda agendaStart={getAgendaRange(grid.month, today).start} hasEarlierEvents={filterEventsInRange(loadedEvents, grid.month).length > 0} />
           )}
         </QueryContent>
       }

@@ -40,7 +40,7 @@ export function WeekList({ year, summary }: Props): ReactNode {
         <View style={styles.notice}>
           <Notice
             icon="calendar-outline"
-            message={`No events in ${year}`}
+            message="No events in these weeks"
             action={{ label: 'Add first event', onPress: () => openNewEvent(newEventDate) }}
           />
         </View>

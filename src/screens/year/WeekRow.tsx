@@ -12,6 +12,8 @@ import type { WeekSummary } from '../../lib/year/yearSummary';
 import { createThemedStyles } from '../../theme';
 import { LoadBars } from './LoadBars';
 
+const EN_SPACE = '\u2002';
+
 type Props = { week: WeekSummary; isCurrent: boolean; maxDailyEventCount: number };
 
 export function WeekRow({ week, isCurrent, maxDailyEventCount }: Props): ReactNode {
@@ -41,7 +43,7 @@ export function WeekRow({ week, isCurrent, maxDailyEventCount }: Props): ReactNo
             {dateText}
             {isCountInTitle && (
               <Text variant="secondary" color="secondary" weight="regular" style={styles.count}>
-                {`  ${countText}`}
+                {EN_SPACE + countText}
               </Text>
             )}
           </>
