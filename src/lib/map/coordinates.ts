@@ -12,7 +12,7 @@ const MAX_LONGITUDE_DELTA = 359;
 /** About 1 km, the viewport of a single pin. */
 const MIN_DELTA = 0.01;
 /** Leaves room for a marker, which is drawn above its coordinates. */
-const PADDING_FACTOR = 1.6;
+const PADDING_FACTOR = 1.8;
 
 export function areCoordinatesValid({ latitude, longitude }: Coordinates): boolean {
   return Math.abs(latitude) <= MAX_LATITUDE && Math.abs(longitude) <= MAX_LONGITUDE;

@@ -33,7 +33,7 @@ export function MapContent({ locatedEvents }: { locatedEvents: LocatedEvent[] })
     }
     const summary = joinDetails([
       `${formatNumber(placeableEvents.length)} on the map`,
-      unplacedEvents.length > 0 && `${formatNumber(unplacedEvents.length)} without a pin`,
+      unplacedEvents.length > 0 && `${formatNumber(unplacedEvents.length)} not placed`,
     ]);
     const unplacedHeader = `${formatCount(unplacedEvents.length, 'event')} not placed`;
     return [

@@ -12,7 +12,13 @@ import type { CalendarDate } from '../../lib/dates/calendarDate';
 import type { DayMarkers } from '../../lib/month/monthSummary';
 import type { CalendarViewNavigation } from '../../navigation/types';
 import { useServices } from '../../services/services';
-import { opacity, spacing } from '../../theme';
+import { opacity } from '../../theme';
+
+/** The height of the line that centres the day's number. */
+export const NUMBER_LINE_HEIGHT = 40;
+
+const REGULAR_SIZES = { height: 58, discSize: 34, dotSize: 6 };
+const NARROW_SIZES = { height: 49, discSize: 30, dotSize: 5 };
 
 type Props = { date: CalendarDate; isInMonth: boolean; markers: DayMarkers | undefined };
 
@@ -22,7 +28,7 @@ export function DateCell({ date, isInMonth, markers }: Props): ReactNode {
   const { formatCount, formatDate } = useFormatters();
   const { openNewEvent } = useCalendarActions();
   const { haptics } = useServices();
-  const dotSize = useIsNarrowWindow() ? 5 : 6;
+  const { height, discSize, dotSize } = useIsNarrowWindow() ? NARROW_SIZES : REGULAR_SIZES;
   const isToday = date === useToday();
   const numberColor = isInMonth ? 'text' : 'secondary';
   const labelParts = [
@@ -43,9 +49,16 @@ export function DateCell({ date, isInMonth, markers }: Props): ReactNode {
       onAccessibilityAction={() => openNewEvent(date)}
       onPress={() => navigation.navigate('Day', { date })}
       onLongPress={handleLongPress}
-      style={styles.cell}
+      style={[styles.cell, { height }]}
     >
-      <DateDisc date={date} size={34} color={isToday ? 'accent' : numberColor} isFilled={isToday} />
+      <View style={styles.numberLine}>
+        <DateDisc
+          date={date}
+          size={discSize}
+          color={isToday ? 'accent' : numberColor}
+          isFilled={isToday}
+        />
+      </View>
       <View style={[styles.dots, !isInMonth && styles.dimmed]}>
         {markers?.dotColors.map((color, index) => (
           <ColorDot key={index} color={color} size={dotSize} />
@@ -56,7 +69,8 @@ export function DateCell({ date, isInMonth, markers }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, height: 60, alignItems: 'center', gap: spacing.xs, paddingTop: 6 },
+  cell: { flex: 1, alignItems: 'center' },
+  numberLine: { height: NUMBER_LINE_HEIGHT, justifyContent: 'center' },
   dots: { flexDirection: 'row', gap: 2 },
   dimmed: { opacity: opacity.disabled },
 });

@@ -13,8 +13,10 @@ import {
 import type { MonthGrid } from '../../lib/dates/monthGrid';
 import { getWeekNumber } from '../../lib/dates/ranges';
 import type { DayMarkers } from '../../lib/month/monthSummary';
-import { createThemedStyles, sizes, spacing } from '../../theme';
-import { DateCell } from './DateCell';
+import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import { DateCell, NUMBER_LINE_HEIGHT } from './DateCell';
+
+const WEEK_BADGE_HEIGHT = 20;
 
 type Props = {
   grid: MonthGrid;
@@ -86,11 +88,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   weekNumber: { width: sizes.touchTarget, alignItems: 'center' },
   weekBadge: {
     width: 24,
-    height: 20,
-    marginTop: 13,
+    height: WEEK_BADGE_HEIGHT,
+    marginTop: (NUMBER_LINE_HEIGHT - WEEK_BADGE_HEIGHT) / 2,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 6,
+    borderRadius: radius.sm,
     backgroundColor: colors.raised,
   },
 }));

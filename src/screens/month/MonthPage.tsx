@@ -45,7 +45,10 @@ export function MonthPage({ monthStart }: { monthStart: CalendarDate }): ReactNo
           skeleton={<SkeletonList rowCount={4} />}
         >
           {(loadedEvents) => (
-<EmptyAgenda agendaStart={getAgendaRange(grid.month, today).start} hasEarlierEvents={filterEventsInRange(loadedEvents, grid.month).length > 0} />
+            <EmptyAgenda
+              agendaStart={getAgendaRange(grid.month, today).start}
+              hasEarlierEvents={filterEventsInRange(loadedEvents, grid.month).length > 0}
+            />
           )}
         </QueryContent>
       }

@@ -46,7 +46,7 @@ export const SearchResults = memo(function SearchResults({
           <EmptyState
             icon="search"
             title={`No matches in ${year}`}
-            message="Check the spelling, or look in another year. Hidden calendars aren’t searched."
+            message="Try other words or another year. Hidden calendars aren’t searched."
             action={{ label: `Search ${year - 1}`, onPress: () => onYearChange(year - 1) }}
           />
         )

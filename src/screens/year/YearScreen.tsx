@@ -11,7 +11,7 @@ import { useIsNarrowWindow } from '../../hooks/narrowWindow';
 import { useYearEvents } from '../../hooks/yearEvents';
 import { joinDetails } from '../../lib/text';
 import { getIsoYear, parseYear } from '../../lib/year/yearRanges';
-import { summarizeYear, type YearSummary } from '../../lib/year/yearSummary';
+import { summarizeYear } from '../../lib/year/yearSummary';
 import type { MoreScreenProps } from '../../navigation/types';
 import { WeekList } from './WeekList';
 
@@ -30,20 +30,17 @@ export function YearScreen({ navigation, route }: MoreScreenProps<'Year'>): Reac
     setTodayPressCount(todayPressCount + 1);
   }
 
-  function formatTotals({ weeks, eventCount }: YearSummary): string {
+  function formatSubtitle(): string {
+    if (!isGranted || isError || !summary?.eventCount) return 'By week';
     return joinDetails([
-      !isNarrowWindow && formatCount(weeks.length, 'week'),
-      formatCount(eventCount, 'event'),
+      !isNarrowWindow && formatCount(summary.weeks.length, 'week'),
+      formatCount(summary.eventCount, 'event'),
     ]);
   }
 
   return (
     <Screen>
-      <ScreenHeader
-        title={String(year)}
-        subtitle={summary && isGranted && !isError ? formatTotals(summary) : 'By week'}
-        onBack={navigation.goBack}
-      >
+      <ScreenHeader title={String(year)} subtitle={formatSubtitle()} onBack={navigation.goBack}>
         <TodayStepper
           periodName="year"
           onStep={(step) => navigation.setParams({ year: String(year + step) })}

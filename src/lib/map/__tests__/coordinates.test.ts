@@ -26,7 +26,7 @@ describe('fitRegion', () => {
       { latitude: -14, longitude: -165 },
     ]);
 
-    expect(region).toMatchObject({ longitude: -175, longitudeDelta: 32 });
+    expect(region).toMatchObject({ longitude: -175, longitudeDelta: 36 });
   });
 
   it('contains every point', () => {
