@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useRequireProduct } from '../../hooks/entitlements';
+import { useSettings } from '../../hooks/settings';
 import { toOccurrenceReference } from '../../lib/calendar/occurrences';
 import type { OccurrenceReference } from '../../lib/calendar/types';
-import type { CalendarDate, DateRange } from '../../lib/dates/calendarDate';
-import { getThursday } from '../../lib/dates/ranges';
+import {
+  type CalendarDate,
+  containsDate,
+  type DateRange,
+  toCalendarDate,
+} from '../../lib/dates/calendarDate';
+import { getThursday, getWeekRange } from '../../lib/dates/ranges';
 import { getDefaultEventTiming } from '../../lib/events/defaultTiming';
 import type { RootNavigation } from '../../navigation/types';
 import { useServices } from '../../services/services';
@@ -20,6 +26,7 @@ type CalendarActions = {
 export function useCalendarActions(): CalendarActions {
   const navigation = useNavigation<RootNavigation>();
   const requireProduct = useRequireProduct();
+  const { weekStart } = useSettings();
   const { clock } = useServices();
   return useMemo(
     () => ({
@@ -31,7 +38,10 @@ export function useCalendarActions(): CalendarActions {
           navigation.navigate('EventEditor', { initialValues: { timing } });
         }),
       openWeek: (week) => {
-        const params = { date: getThursday(week) };
+        const today = toCalendarDate(clock.getNow());
+        const thursday = getThursday(week);
+        const isCurrentWeek = containsDate(getWeekRange(thursday, weekStart), today);
+        const params = { date: isCurrentWeek ? today : thursday };
         navigation.navigate(
           'Tabs',
           { screen: 'WeekTab', params: { screen: 'Week', params, pop: true } },
@@ -39,6 +49,6 @@ export function useCalendarActions(): CalendarActions {
         );
       },
     }),
-    [clock, navigation, requireProduct],
+    [clock, navigation, requireProduct, weekStart],
   );
 }

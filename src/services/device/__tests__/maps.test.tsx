@@ -74,7 +74,10 @@ describe('device map view', () => {
     };
     render(<MapView region={region} markers={[marker]} />);
 
-    fireEvent(screen.UNSAFE_getByProps({ coordinate: STUDIO, pinColor: '#4F9DF5' }), 'calloutPress');
+    fireEvent(
+      screen.UNSAFE_getByProps({ coordinate: STUDIO, pinColor: '#4F9DF5' }),
+      'calloutPress',
+    );
 
     expect(marker.onCalloutPress).toHaveBeenCalledTimes(1);
   });
