@@ -9,7 +9,6 @@ export type GeocodingResult = Coordinates | 'pending' | 'unresolved';
 
 /** The events at one pair of coordinates, ordered by start. */
 export type EventPin = {
-  key: string;
   coordinates: Coordinates;
   events: [VisibleEvent, ...VisibleEvent[]];
 };
@@ -63,7 +62,7 @@ export function placeEvents(
     const key = `${result.latitude},${result.longitude}`;
     const pin = pinsByKey.get(key);
     if (pin) pin.events.push(event);
-    else pinsByKey.set(key, { key, coordinates: result, events: [event] });
+    else pinsByKey.set(key, { coordinates: result, events: [event] });
   }
 
   return { pins: [...pinsByKey.values()], placeableEvents, unplacedEvents, isPending };

@@ -3,7 +3,7 @@ import { useCalendarActions } from '../../components/events/useCalendarActions';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useToday } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/locale';
-import { getEventTitle } from '../../lib/calendar/occurrences';
+import { getEventTitle, getOccurrenceKey } from '../../lib/calendar/occurrences';
 import { summarizeTiming } from '../../lib/calendar/timingSummary';
 import type { VisibleEvent } from '../../lib/calendar/types';
 import { fitRegion } from '../../lib/map/coordinates';
@@ -32,11 +32,12 @@ export function EventMap({ MapView, pins }: Props): ReactNode {
     setIsSheetOpen(true);
   }
 
-  function toMarker({ key, coordinates, events }: EventPin): MapMarker {
+  function toMarker({ coordinates, events }: EventPin): MapMarker {
     const [firstEvent] = events;
     const isShared = events.length > 1;
     return {
-      key,
+      // Keyed by event, so that an open callout does not carry over to another week.
+      key: getOccurrenceKey(firstEvent),
       coordinates,
       color: firstEvent.color,
       title: isShared ? formatters.formatCount(events.length, 'event') : getEventTitle(firstEvent),

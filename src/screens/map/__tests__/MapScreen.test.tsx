@@ -51,7 +51,7 @@ describe('Map pins', () => {
 
     await pressButton('Pin: 2 events');
     await pressButton('Callout: 2 events');
-    await pressButton('Handover');
+    await pressButton('Fri 12 Jun · 15:00');
 
     expect(await screen.findByText('Return the key')).toBeOnTheScreen();
   });
