@@ -3,12 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
 import { toCalendarDate } from '../../src/lib/dates/calendarDate';
 import { DeviceDateTimePicker } from '../../src/services/device/DeviceDateTimePicker';
+import { createDeviceFiles } from '../../src/services/device/files';
 import { deviceClock } from '../../src/services/device/localization';
 import { openSqliteExecutor } from '../../src/services/device/sqlite';
 import { createFakeServices, type FakeServices } from '../createFakeServices';
 import { NAMED_SCENARIOS } from '../namedScenarios';
 import type { DevScenario } from '../scenario';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFiles } from './browserFiles';
 import { getScenarioName } from './scenarioName';
 
 declare global {
@@ -60,6 +62,7 @@ export async function createPreviewServices(): Promise<FakeServices> {
   AppState.addEventListener('change', (state) =>
     services.lifecycle.setForeground(state === 'active'),
   );
+  services.files.hostFiles = Platform.OS === 'web' ? browserFiles : createDeviceFiles();
   services.links.subscribeToOpenedUrls((url) => void simulateOtherApp(services, url));
   globalThis.devServices = services;
   return services;

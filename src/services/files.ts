@@ -5,6 +5,7 @@ export type PickedFile = {
   readText: () => Promise<string>;
 };
 
+/** The `name` of a shared file includes its extension and contains no path separator. */
 export type FileService = {
   /** Opens the system's document picker. Resolves to null if it is cancelled. */
   pickFile: () => Promise<PickedFile | null>;
