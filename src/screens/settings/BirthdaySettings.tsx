@@ -3,6 +3,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { useIsOwned } from '../../hooks/entitlements';
 import { useFormatters } from '../../hooks/locale';
 import { useSaveSettings, useSettings } from '../../hooks/settings';
+import { REMINDER_MINUTE_OF_DAY } from '../../lib/birthdays/reminders';
 import {
   BIRTHDAY_ADD_ON_NOTE,
   formatLeadDays,
@@ -14,9 +15,9 @@ import { NumberSelectRow } from './NumberSelectRow';
 export function BirthdaySettings(): ReactNode {
   const settings = useSettings();
   const saveSettings = useSaveSettings();
-  const { formatHour } = useFormatters();
+  const { formatMinuteOfDay } = useFormatters();
   const footer = useIsOwned('birthdays')
-    ? `Reminders arrive at ${formatHour(9)}.`
+    ? `Reminders arrive at ${formatMinuteOfDay(REMINDER_MINUTE_OF_DAY)}.`
     : BIRTHDAY_ADD_ON_NOTE;
   return (
     <RowGroup label="Birthdays" footer={footer}>
