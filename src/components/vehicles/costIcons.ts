@@ -6,7 +6,7 @@ export const COST_CATEGORY_ICONS: Record<CostCategory, IconName> = {
   repair: 'build',
   insurance: 'shield-checkmark',
   tax: 'document-text',
-  parking: 'time',
+  parking: 'location',
   toll: 'ticket',
   other: 'receipt',
 };

@@ -17,7 +17,7 @@ async function findLastTrip(
     .select()
     .from(trips)
     .where(and(eq(trips.vehicleId, vehicleId), lte(trips.date, until)))
-    .orderBy(desc(trips.date), desc(trips.odoStart))
+    .orderBy(desc(trips.date), desc(trips.odoEnd))
     .limit(1)
     .get();
 }

@@ -35,8 +35,12 @@ export function useRecordPages(
   });
 }
 
-export function useRecordCounts(vehicleId: string): UseQueryResult<Record<RecordKind, number>> {
-  return useCarLogQuery(['recordCounts', vehicleId], (orm) => countRecords(orm, vehicleId));
+export function useRecordCounts(
+  vehicleId: string | undefined,
+): UseQueryResult<Record<RecordKind, number>> {
+  return useCarLogQuery(['recordCounts', vehicleId], (orm) =>
+    vehicleId ? countRecords(orm, vehicleId) : { trip: 0, refuel: 0, cost: 0 },
+  );
 }
 
 export function useDeleteRecord(): (record: Pick<VehicleRecord, 'kind' | 'id'>) => Promise<void> {

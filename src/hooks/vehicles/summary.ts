@@ -4,35 +4,18 @@ import { getOdometer } from '../../db/vehicles/readings';
 import { listRefuelReadings } from '../../db/vehicles/refuels';
 import { getPeriodSummary } from '../../db/vehicles/summary';
 import type { Instant } from '../../lib/dates/calendarDate';
-import {
-  type ConsumptionFigure,
-  type FullTankInterval,
-  listConsumptionFigures,
-  listFullTankIntervals,
-} from '../../lib/vehicles/consumption';
+import { buildConsumptionHistory, type ConsumptionHistory } from '../../lib/vehicles/consumption';
 import type { PeriodSummary } from '../../lib/vehicles/summary';
 import type { Vehicle } from '../../lib/vehicles/types';
 import { useDatabase } from '../database';
 import { CAR_LOG_KEY, useCarLogQuery } from './carLog';
-
-export type ConsumptionHistory = {
-  intervals: FullTankInterval[];
-  /** Keyed by the closing refuel, oldest first. */
-  figuresByRefuelId: Map<string, ConsumptionFigure>;
-};
 
 /** Covers all refuels of a vehicle, because an interval can open before any page or period. */
 export function useConsumptionHistory(vehicleId: string): UseQueryResult<ConsumptionHistory> {
   const { orm } = useDatabase();
   return useQuery({
     queryKey: [...CAR_LOG_KEY, 'consumptionHistory', vehicleId],
-    queryFn: async () => {
-      const intervals = listFullTankIntervals(await listRefuelReadings(orm, vehicleId));
-      const figuresByRefuelId = new Map(
-        listConsumptionFigures(intervals).map((figure) => [figure.closingRefuelId, figure]),
-      );
-      return { intervals, figuresByRefuelId };
-    },
+    queryFn: async () => buildConsumptionHistory(await listRefuelReadings(orm, vehicleId)),
   });
 }
 

@@ -2,11 +2,21 @@ import type { Region } from './region';
 
 const UNGROUPED_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}([.,\s'’])(?:\d{2,3}\1)*\d{3}(?:([.,])\d*)?$/;
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+/** Replaces the digits and separators that an Arabic or Persian keypad types. */
+function toLatinNotation(text: string): string {
+  return text
+    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replaceAll('\u066b', '.')
+    .replaceAll('\u066c', ' ')
+    .trim();
+}
 
 /** Parses a non-negative number with a decimal point or comma and no grouping; null otherwise. */
 export function parseUngroupedNumber(text: string): number | null {
-  const trimmedText = text.trim();
-  return UNGROUPED_NUMBER.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
+  const latinText = toLatinNotation(text);
+  return UNGROUPED_NUMBER.test(latinText) ? Number(latinText.replace(',', '.')) : null;
 }
 
 /**
@@ -17,11 +27,12 @@ export function parseNumber(
   text: string,
   region: Pick<Region, 'groupingSeparator'>,
 ): number | null {
-  const ungroupedValue = parseUngroupedNumber(text);
-  const [, groupingSeparator, decimalSeparator] = GROUPED_NUMBER.exec(text.trim()) ?? [];
+  const latinText = toLatinNotation(text);
+  const ungroupedValue = parseUngroupedNumber(latinText);
+  const [, groupingSeparator, decimalSeparator] = GROUPED_NUMBER.exec(latinText) ?? [];
   if (!groupingSeparator || groupingSeparator === decimalSeparator) return ungroupedValue;
   if (ungroupedValue !== null && groupingSeparator !== region.groupingSeparator) {
     return ungroupedValue;
   }
-  return parseUngroupedNumber(text.replaceAll(groupingSeparator, ''));
+  return parseUngroupedNumber(latinText.replaceAll(groupingSeparator, ''));
 }

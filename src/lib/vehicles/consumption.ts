@@ -19,6 +19,13 @@ export type FullTankInterval = {
 
 export type ConsumptionFigure = FullTankInterval & { litresPer100Km: number };
 
+export type ConsumptionHistory = {
+  fullTankCount: number;
+  intervals: FullTankInterval[];
+  /** Keyed by the closing refuel, oldest first. */
+  figuresByRefuelId: Map<string, ConsumptionFigure>;
+};
+
 /** Orders by date, then odometer. The further keys make the order independent of the input's. */
 function compareRefuels(first: RefuelReading, second: RefuelReading): number {
   return (
@@ -68,13 +75,21 @@ export function calculateAverageConsumption(
  * Returns the `intervals` that have a figure of their own. Either reading of a negative interval
  * can be the wrong one, so the intervals next to it have no figure either.
  */
-export function listConsumptionFigures(
-  intervals: readonly FullTankInterval[],
-): ConsumptionFigure[] {
+function listConsumptionFigures(intervals: readonly FullTankInterval[]): ConsumptionFigure[] {
   const isNegativeAt = (index: number): boolean => (intervals[index]?.distanceKm ?? 0) < 0;
   return intervals.flatMap((interval, index) => {
     const litresPer100Km = calculateAverageConsumption([interval]);
     if (litresPer100Km === null || isNegativeAt(index - 1) || isNegativeAt(index + 1)) return [];
     return { ...interval, litresPer100Km };
   });
+}
+
+export function buildConsumptionHistory(refuels: readonly RefuelReading[]): ConsumptionHistory {
+  const intervals = listFullTankIntervals(refuels);
+  const figures = listConsumptionFigures(intervals);
+  return {
+    fullTankCount: refuels.filter((refuel) => refuel.fullTank).length,
+    intervals,
+    figuresByRefuelId: new Map(figures.map((figure) => [figure.closingRefuelId, figure])),
+  };
 }

@@ -29,8 +29,8 @@ export type VehicleFormatters = {
   formatConsumption: (litresPer100Km: number, fuelType: FuelType) => string;
   /** "€60.55". */
   formatAmount: (amount: number) => string;
-  /** "€60.55", or "€2,914" from 1,000. */
-  formatTotal: (amount: number) => string;
+  /** "€60.55", or "€2,914" if `grandTotal`, which defaults to `amount`, is 1,000 or more. */
+  formatTotal: (amount: number, grandTotal?: number) => string;
   /** "€1.730 per L". */
   formatUnitPrice: (refuel: Pick<Refuel, 'litres' | 'totalPrice'>, fuelType: FuelType) => string;
   /** "€0.20 per km". */
@@ -69,8 +69,8 @@ export function createVehicleFormatters(
       return `${formatConsumptionValue(litresPer100Km, fuelType)} ${symbol}`;
     },
     formatAmount: (amount) => formatMoney(amount, currency),
-    formatTotal: (amount) =>
-      formatMoney(amount, currency, amount >= MIN_ROUNDED_TOTAL ? 0 : undefined),
+    formatTotal: (amount, grandTotal = amount) =>
+      formatMoney(amount, currency, grandTotal >= MIN_ROUNDED_TOTAL ? 0 : undefined),
     formatUnitPrice: ({ litres, totalPrice }, fuelType) => {
       const { symbol, factor } = getQuantityUnit(fuelType, volumeUnit);
       return `${formatMoney((totalPrice / litres) * factor, currency, 3)} per ${symbol}`;

@@ -1,4 +1,5 @@
-import type { CostCategory, FuelType, Trip, TripPurpose } from './types';
+import { joinDetails } from '../text';
+import type { CostCategory, FuelType, Trip, TripPurpose, Vehicle } from './types';
 
 export const FUEL_TYPE_LABELS: Record<FuelType, string> = {
   petrol: 'Petrol',
@@ -24,4 +25,9 @@ export const COST_CATEGORY_LABELS: Record<CostCategory, string> = {
 
 export function formatRoute({ fromPlace, toPlace }: Pick<Trip, 'fromPlace' | 'toPlace'>): string {
   return `${fromPlace} → ${toPlace}`;
+}
+
+/** "SN21 KXT · Diesel". */
+export function describeVehicle({ plate, fuelType }: Vehicle): string {
+  return joinDetails([plate, FUEL_TYPE_LABELS[fuelType]]);
 }

@@ -1,7 +1,15 @@
-// SCAFFOLD
 import type { ReactNode } from 'react';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { useRefuel } from '../../hooks/vehicles/refuels';
+import type { RootScreenProps } from '../../navigation/types';
+import { RecordLoader } from './editors/RecordLoader';
+import { RefuelForm } from './editors/RefuelForm';
 
-export function RefuelEditorScreen(): ReactNode {
-  return <ScreenHeader title="RefuelEditorScreen" />;
+export function RefuelEditorScreen({ route }: RootScreenProps<'RefuelEditor'>): ReactNode {
+  const { refuelId, vehicleId } = route.params;
+  const refuelQuery = useRefuel(refuelId);
+  return (
+    <RecordLoader kind="refuel" recordId={refuelId} recordQuery={refuelQuery} vehicleId={vehicleId}>
+      {(formProps) => <RefuelForm {...formProps} />}
+    </RecordLoader>
+  );
 }

@@ -1,7 +1,29 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { Screen } from '../../components/Screen';
+import { QueryContent } from '../../components/states/QueryContent';
+import { useVehicle } from '../../hooks/vehicles/vehicles';
+import type { LogsScreenProps } from '../../navigation/types';
+import { VehicleLog } from './detail/VehicleLog';
 
-export function VehicleDetailScreen(): ReactNode {
-  return <ScreenHeader title="VehicleDetailScreen" />;
+export function VehicleDetailScreen({
+  navigation,
+  route,
+}: LogsScreenProps<'VehicleDetail'>): ReactNode {
+  const vehicleQuery = useVehicle(route.params.vehicleId);
+  const isFocused = useIsFocused();
+  const isDeleted = vehicleQuery.data === null && !vehicleQuery.isFetching;
+
+  // Waiting for the focus keeps this from closing the screen that removed the vehicle.
+  useEffect(() => {
+    if (isDeleted && isFocused) navigation.popTo('Vehicles');
+  }, [isDeleted, isFocused, navigation]);
+
+  return (
+    <Screen>
+      <QueryContent query={vehicleQuery} errorTitle="Couldn’t load this vehicle">
+        {(vehicle) => vehicle && <VehicleLog key={vehicle.id} vehicle={vehicle} />}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,71 @@
+import { memo, type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { Notice } from '../../../components/Notice';
+import { useVehicleFormatters } from '../../../hooks/vehicles/formatters';
+import type { DateRange } from '../../../lib/dates/calendarDate';
+import {
+  calculateAverageConsumption,
+  type ConsumptionHistory,
+} from '../../../lib/vehicles/consumption';
+import { filterByRange } from '../../../lib/vehicles/periods';
+import type { PeriodSummary } from '../../../lib/vehicles/summary';
+import type { FuelType } from '../../../lib/vehicles/types';
+import { sizes } from '../../../theme';
+import { FigureRow } from '../FigureRow';
+import { CostBreakdown } from './CostBreakdown';
+import { TripBreakdown } from './TripBreakdown';
+
+/** Applies until the first layout. It fits the narrowest phone. */
+const INITIAL_WIDTH = 254;
+
+type Props = {
+  summary: PeriodSummary;
+  history: ConsumptionHistory;
+  range: DateRange | undefined;
+  fuelType: FuelType;
+};
+
+function explainMissingConsumption({ history, range, fuelType }: Props): string {
+  const noun = fuelType === 'electric' ? 'full charge' : 'full tank';
+  if (history.fullTankCount === 0) return `Log two ${noun}s to see your consumption.`;
+  if (range && history.intervals.length > 0) {
+    return `No ${noun} in this period gives a consumption figure.`;
+  }
+  return `Log one more ${noun} to see your consumption.`;
+}
+
+export const VehicleSummary = memo(function VehicleSummary(props: Props): ReactNode {
+  const { summary, history, range, fuelType } = props;
+  const formatters = useVehicleFormatters();
+  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const average = calculateAverageConsumption(filterByRange(history.intervals, range));
+
+  function updateWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen reports a width of 0.
+    if (layout.width > 0) setWidth(layout.width);
+  }
+
+  const keyFigures = [
+    {
+      value: formatters.formatDistanceValue(summary.distanceKm),
+      caption: `${formatters.distanceUnit.symbol} driven`,
+    },
+    {
+      value: average === null ? null : formatters.formatConsumptionValue(average, fuelType),
+      caption: formatters.getConsumptionUnit(fuelType).symbol,
+    },
+    { value: formatters.formatTotal(summary.totalCost), caption: 'total cost' },
+  ];
+  return (
+    <View onLayout={updateWidth} style={styles.summary}>
+      <FigureRow figures={keyFigures} variant="title" />
+      {average === null && (
+        <Notice icon="information-circle" color="car" message={explainMissingConsumption(props)} />
+      )}
+      <CostBreakdown summary={summary} width={width} />
+      <TripBreakdown distancesKm={summary.tripDistancesKm} width={width} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ summary: { gap: sizes.rowInset } });
