@@ -16,7 +16,6 @@ CREATE TABLE `calls` (
 );
 --> statement-breakpoint
 CREATE INDEX `calls_at` ON `calls` (`at`,`id`);--> statement-breakpoint
-CREATE INDEX `calls_contact_id` ON `calls` (`contact_id`);--> statement-breakpoint
 CREATE INDEX `calls_normalized_name` ON `calls` (`normalized_name`);--> statement-breakpoint
 CREATE TABLE `todo_extras` (
 	`reminder_id` text PRIMARY KEY NOT NULL,

@@ -22,7 +22,6 @@ export const calls = sqliteTable(
   },
   (table) => [
     index('calls_at').on(table.at, table.id),
-    index('calls_contact_id').on(table.contactId),
     index('calls_normalized_name').on(table.normalizedName),
     check('calls_direction', buildEnumCheck(table.direction, CALL_DIRECTIONS)),
     check(
