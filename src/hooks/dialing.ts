@@ -5,11 +5,11 @@ import { buildCallUrl, buildMessageUrl } from '../lib/calls/phoneUrls';
 import type { ContactReference } from '../lib/contacts/types';
 import { useServices } from '../services/services';
 import { useStores } from '../store/stores';
-import { useShowError } from './dialogs';
 import { useIsOwned } from './entitlements';
 import { useOnForeground } from './lifecycle';
 import { useLinks } from './links';
 import { useChoosePhoneNumber, usePhoneNumbers } from './phoneNumbers';
+import { useShowSnackbar } from './snackbar';
 
 type CallRequest = {
   contact: ContactReference;
@@ -39,7 +39,7 @@ export function useStartCall(): (request: CallRequest) => void {
   const ownsCallLog = useIsOwned('callLog');
   const choosePhoneNumber = useChoosePhoneNumber();
   const savePendingCall = useSavePendingCall();
-  const showError = useShowError();
+  const showSnackbar = useShowSnackbar();
 
   async function startCall({ contact, number: givenNumber, todoId }: CallRequest): Promise<void> {
     const number = givenNumber ?? (await choosePhoneNumber(contact));
@@ -51,8 +51,9 @@ export function useStartCall(): (request: CallRequest) => void {
     try {
       await links.openUrl(buildCallUrl(number));
     } catch {
+      // iOS also rejects if the user cancels its "Call?" prompt, which needs no error dialog.
       await savePendingCall(null);
-      showError('The call didn’t start', 'It was cancelled, or this device can’t make calls.');
+      showSnackbar({ text: 'The call didn’t start.' });
     }
   }
 

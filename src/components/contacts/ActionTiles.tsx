@@ -1,54 +1,33 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, opacity, radius, spacing } from '../../theme';
-import { Card } from '../Card';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { useIsNarrowWindow } from '../../hooks/narrowWindow';
+import { spacing } from '../../theme';
+import { Tile } from '../Tile';
 
-type Action = {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-  isDisabled?: boolean;
-};
+const MAX_NARROW_ROW_LENGTH = 3;
 
-type Props = { actions: Action[]; color: ColorName };
+/** A `false` entry is skipped. */
+type Props = { actions: (ComponentProps<typeof Tile> | false)[] };
 
-/** A row of equally wide buttons, each with its icon above its label. */
-export function ActionTiles({ actions, color }: Props): ReactNode {
+/** Up to four tiles in one row, or in two if the window is too narrow for their labels. */
+export function ActionTiles({ actions }: Props): ReactNode {
+  const tiles = actions.filter((action) => action !== false);
+  const isSplit = useIsNarrowWindow() && tiles.length > MAX_NARROW_ROW_LENGTH;
+  const rows = isSplit ? [tiles.slice(0, 2), tiles.slice(2)] : [tiles];
   return (
-    <View style={styles.row}>
-      {actions.map(({ icon, label, onPress, isDisabled }) => (
-        <Touchable
-          key={label}
-          aria-label={label}
-          disabled={isDisabled}
-          onPress={() => onPress()}
-          style={[styles.button, isDisabled && styles.disabled]}
-        >
-          <Card style={styles.tile}>
-            <Icon name={icon} size={22} color={color} />
-            <Text variant="event" color={color} isCentered isFixed>
-              {label}
-            </Text>
-          </Card>
-        </Touchable>
+    <View style={styles.rows}>
+      {rows.map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map((tile) => (
+            <Tile key={tile.label} {...tile} />
+          ))}
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  rows: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-  disabled: { opacity: opacity.disabled },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 0,
-    paddingVertical: 10,
-    borderRadius: radius.md,
-  },
 });

@@ -6,7 +6,7 @@ import { trimToNull } from '../text';
 import { classifyPhoneNumber, formatPhoneNumber } from './phoneNumbers';
 import { CALL_DIRECTIONS, type CallDraft } from './types';
 
-export const MAX_CALL_MINUTES = MINUTES_PER_DAY;
+const MAX_CALL_MINUTES = MINUTES_PER_DAY;
 
 export type CallErrorCode =
   'contactMissing' | 'numberInvalid' | 'minutesInvalid' | 'minutesTooHigh';
@@ -22,12 +22,16 @@ const callFormSchema = z.object({
 
 export type CallFormValues = z.infer<typeof callFormSchema>;
 
+/** A name that only repeats the number is left blank, so that it follows an edit of the number. */
 export function toCallFormValues(
   draft: Partial<CallDraft> & Pick<CallDraft, 'at'>,
+  { regionCode }: Region,
 ): CallFormValues {
+  const { contactId = null, name } = draft;
+  const number = draft.number ?? '';
   return {
-    contact: draft.name ? { contactId: draft.contactId ?? null, name: draft.name } : null,
-    number: draft.number ?? '',
+    contact: name && name !== formatPhoneNumber(number, regionCode) ? { contactId, name } : null,
+    number,
     direction: draft.direction ?? 'outgoing',
     at: draft.at,
     minutes: draft.durationMin ? String(draft.durationMin) : '',

@@ -37,9 +37,7 @@ export function BirthdayCard({ birthday }: { birthday: BirthdayOccurrence }): Re
           <Text variant="groupLabel" color="birthdays">
             {describeCountdown(countDaysBetween(today, birthday.date))}
           </Text>
-          <Text variant="subtitle" numberOfLines={4}>
-            {describeBirthday(birthday)}
-          </Text>
+          <Text variant="subtitle">{describeBirthday(birthday)}</Text>
         </View>
       </Touchable>
       {hasPhoneNumber && (

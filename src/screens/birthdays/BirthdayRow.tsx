@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/locale';
+import { useIsNarrowWindow } from '../../hooks/narrowWindow';
 import { describeCountdown } from '../../lib/birthdays/descriptions';
 import {
   type BirthdayOccurrence,
@@ -19,19 +20,22 @@ import type { Formatters } from '../../lib/locale/formatters';
 import { joinDetails } from '../../lib/text';
 import type { RootNavigation } from '../../navigation/types';
 
+/** In a narrow window, the countdown gives way to next year's age or the leap day note. */
 function describeDate(
   { person, date, age }: BirthdayOccurrence,
   today: CalendarDate,
   { formatDate }: Formatters,
+  isNarrowWindow: boolean,
 ): string {
-  const isNextYear = getDateParts(date).year > getDateParts(today).year;
-  const isMovedFromLeapDay = isLeapDay(person.birthday) && !isLeapDay(getDateParts(date));
+  const hasNextAge = age !== null && getDateParts(date).year > getDateParts(today).year;
+  const hasLeapDayNote = isLeapDay(person.birthday) && !isLeapDay(getDateParts(date));
+  const hasCountdown = !isNarrowWindow || !(hasNextAge || hasLeapDayNote);
   return joinDetails([
-    isNextYear && age !== null
+    hasNextAge
       ? `turns ${age} on ${formatDate(date, 'dayMonth')}`
       : formatDate(date, 'weekdayDayMonth'),
-    describeCountdown(countDaysBetween(today, date)),
-    isMovedFromLeapDay &&
+    hasCountdown && describeCountdown(countDaysBetween(today, date)),
+    hasLeapDayNote &&
       `born ${formatDate(getBirthdayInYear(person.birthday, LEAP_YEAR), 'dayMonth')}`,
   ]);
 }
@@ -40,7 +44,7 @@ function describeDate(
 export function BirthdayRow({ birthday }: { birthday: BirthdayOccurrence }): ReactNode {
   const navigation = useNavigation<RootNavigation>();
   const today = useToday();
-  const subtitle = describeDate(birthday, today, useFormatters());
+  const subtitle = describeDate(birthday, today, useFormatters(), useIsNarrowWindow());
   const { person, date } = birthday;
   const age = getAgeInYear(person.birthday, getDateParts(today).year);
   const ageLabel = age === null ? 'age unknown' : `${age} this year`;

@@ -9,7 +9,7 @@ export function LimitedAccessNotice(): ReactNode {
   return (
     <Notice
       icon="people-outline"
-      message="You’ve shared only some contacts, so birthdays may be missing."
+      message="This list has only the contacts you’ve shared."
       action={{ label: 'Add more', onPress: extendAccess }}
     />
   );

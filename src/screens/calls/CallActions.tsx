@@ -14,24 +14,23 @@ export function CallActions({ call }: { call: CallEntry }): ReactNode {
   const { todoId, addTodo } = useCallBackTodo(call);
   return (
     <ActionTiles
-      color="calls"
       actions={[
-        {
+        hasPhoneNumber && {
           icon: 'call',
           label: 'Call',
-          isDisabled: !hasPhoneNumber,
+          color: 'calls',
           onPress: () => startCall({ contact, number: call.number ?? undefined }),
         },
-        todoId
-          ? {
-              icon: 'checkmark-circle',
-              label: 'View to-do',
-              onPress: () => navigation.navigate('TodoEditor', { todoId }),
-            }
-          : { icon: 'add-circle', label: 'Call-back to-do', onPress: addTodo },
+        {
+          icon: 'checkmark-circle',
+          label: todoId ? 'View to-do' : 'Call-back to-do',
+          color: 'todos',
+          onPress: todoId ? () => navigation.navigate('TodoEditor', { todoId }) : addTodo,
+        },
         {
           icon: 'person-circle',
           label: 'View contact',
+          color: 'accent',
           onPress: () => navigation.navigate('Contact', { contact }),
         },
       ]}

@@ -36,13 +36,14 @@ type Props = {
 };
 
 export function CallForm({ initialValues, savedCall, todoId }: Props): ReactNode {
+  const region = useRegion();
   const saveCall = useSaveCall();
   const deleteCall = useDeleteCall();
   const offerTodoCompletion = useOfferTodoCompletion(todoId);
   const form = useForm({
-    resolver: zodResolver(createCallSchema(useRegion(), ERROR_MESSAGES)),
+    resolver: zodResolver(createCallSchema(region, ERROR_MESSAGES)),
     // The contact page can open a second editor for this call; this form follows what that saves.
-    values: toCallFormValues(initialValues),
+    values: toCallFormValues(initialValues, region),
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
 import { ContactField } from '../../components/contacts/ContactField';
+import { SelectRow } from '../../components/form/SelectRow';
 import { TextField } from '../../components/form/TextField';
+import type { Option } from '../../components/OptionSheet';
 import { RowGroup } from '../../components/RowGroup';
 import { useRegion } from '../../hooks/locale';
 import { usePhoneNumbers } from '../../hooks/phoneNumbers';
@@ -15,9 +15,7 @@ import {
   removeDuplicateNumbers,
 } from '../../lib/calls/phoneNumbers';
 import type { CallDraft } from '../../lib/calls/types';
-import type { Contact } from '../../lib/contacts/types';
-import { joinDetails } from '../../lib/text';
-import { sizes, spacing } from '../../theme';
+import type { Contact, PhoneNumber } from '../../lib/contacts/types';
 
 const NUMBER_HINTS: Partial<Record<PhoneNumberKind, string>> = {
   withExtension: 'The extension is dialled after a pause.',
@@ -27,7 +25,12 @@ const NUMBER_HINTS: Partial<Record<PhoneNumberKind, string>> = {
 
 type Props = { form: UseFormReturn<CallFormValues, unknown, CallDraft> };
 
-/** The contact and number of a call. The contact's known numbers are offered as chips. */
+function toOption({ label, number }: PhoneNumber, regionCode: string | null): Option<string> {
+  const value = formatPhoneNumber(number, regionCode);
+  return label ? { value, label, description: value } : { value, label: value };
+}
+
+/** The contact and number of a call, with a choice among the contact's known numbers. */
 export function CallerFields({ form: { control, setValue } }: Props): ReactNode {
   const { regionCode } = useRegion();
   const { field: contact, fieldState } = useController({ control, name: 'contact' });
@@ -40,10 +43,7 @@ export function CallerFields({ form: { control, setValue } }: Props): ReactNode 
     pickedContact && pickedContact.id === contact.value?.contactId
       ? removeDuplicateNumbers(pickedContact.phoneNumbers, regionCode)
       : knownNumbers;
-  const options = phoneNumbers.map((option) => ({
-    ...option,
-    number: formatPhoneNumber(option.number, regionCode),
-  }));
+  const options = phoneNumbers.map((phoneNumber) => toOption(phoneNumber, regionCode));
 
   function setNumber(text: string): void {
     setValue('number', text, { shouldDirty: true, shouldValidate: true });
@@ -52,7 +52,7 @@ export function CallerFields({ form: { control, setValue } }: Props): ReactNode 
   function handlePick(picked: Contact): void {
     setPickedContact(picked);
     const [firstNumber] = picked.phoneNumbers;
-    const isPreviousContactsNumber = options.some((option) => option.number === number);
+    const isPreviousContactsNumber = options.some(({ value }) => value === number);
     if (number === '' || isPreviousContactsNumber) {
       setNumber(formatPhoneNumber(firstNumber?.number ?? '', regionCode));
     }
@@ -75,29 +75,16 @@ export function CallerFields({ form: { control, setValue } }: Props): ReactNode 
         inputMode="tel"
         hint={NUMBER_HINTS[classifyPhoneNumber(number, regionCode)]}
       />
-      {options.some((option) => option.number !== number) && (
-        <View style={styles.options}>
-          {options.map((option) => (
-            <Chip
-              key={option.number}
-              label={joinDetails([option.number, option.label])}
-              color="calls"
-              isSelected={option.number === number}
-              onPress={() => setNumber(option.number)}
-            />
-          ))}
-        </View>
+      {options.some(({ value }) => value !== number) && (
+        <SelectRow
+          label="Known numbers"
+          placeholder="Choose"
+          color="calls"
+          options={options}
+          value={number}
+          onChange={setNumber}
+        />
       )}
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  options: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: sizes.rowInset,
-    paddingVertical: spacing.xs,
-  },
-});

@@ -31,31 +31,36 @@ export function ContactHeader({ contact }: { contact: ContactReference }): React
     <>
       <View style={styles.identity}>
         <Avatar name={name} isLarge />
-        <Text role="heading" variant="title" isCentered>
+        <Text role="heading" variant="title" isCentered style={styles.name}>
           {name}
         </Text>
       </View>
       <ActionTiles
-        color="accent"
         actions={[
-          {
+          number !== undefined && {
             icon: 'call',
             label: 'Call',
-            isDisabled: !number,
+            color: 'accent',
             onPress: () => startCall({ contact }),
           },
-          {
+          number !== undefined && {
             icon: 'chatbubble',
             label: 'Message',
-            isDisabled: !number,
+            color: 'accent',
             onPress: () => startMessage(contact),
           },
           {
             icon: 'checkmark-circle',
             label: 'Add to-do',
+            color: 'todos',
             onPress: () => requireProduct('todos', addTodo),
           },
-          { icon: 'reader', label: 'Log call', onPress: () => requireProduct('callLog', logCall) },
+          {
+            icon: 'reader',
+            label: 'Log call',
+            color: 'calls',
+            onPress: () => requireProduct('callLog', logCall),
+          },
         ]}
       />
     </>
@@ -64,4 +69,5 @@ export function ContactHeader({ contact }: { contact: ContactReference }): React
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: sizes.rowGap, paddingBottom: spacing.xs },
+  name: { alignSelf: 'stretch' },
 });

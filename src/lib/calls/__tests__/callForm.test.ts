@@ -9,13 +9,13 @@ const schema = createCallSchema(
 );
 
 function parseForm(changes) {
-  return schema.safeParse({ ...toCallFormValues(buildCall()), ...changes });
+  return schema.safeParse({ ...toCallFormValues(buildCall(), FAKE_REGION), ...changes });
 }
 
 it('returns an unchanged call as it was', () => {
   const call = buildCall({ contactId: '7', number: '+44 20 7946 0321', notes: 'Oak\nBrass' });
 
-  expect({ ...call, ...schema.parse(toCallFormValues(call)) }).toEqual(call);
+  expect({ ...call, ...schema.parse(toCallFormValues(call, FAKE_REGION)) }).toEqual(call);
 });
 
 it('trims the name and turns blank text into null', () => {
@@ -30,6 +30,12 @@ it('trims the name and turns blank text into null', () => {
 
 it('names a call without a contact after its number', () => {
   expect(parseForm({ contact: null, number: '02079460321' }).data.name).toBe('020 7946 0321');
+});
+
+it('renames a call that is named after its number when the number changes', () => {
+  const values = toCallFormValues(buildCall({ name: '111', number: '111' }), FAKE_REGION);
+
+  expect(schema.parse({ ...values, number: '101' }).name).toBe('101');
 });
 
 it('gives a missed call no duration', () => {

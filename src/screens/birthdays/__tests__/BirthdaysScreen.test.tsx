@@ -138,6 +138,25 @@ describe('states', () => {
     expect(services.contacts.listContacts).not.toHaveBeenCalled();
   });
 
+  it('draws the week’s events while the contacts are still loading', async () => {
+    await renderApp({
+      events: [
+        {
+          id: 'fair',
+          calendarId: 'work',
+          title: 'Design fair',
+          start: '2026-06-10',
+          end: '2026-06-11',
+          allDay: true,
+        },
+      ],
+      beforeRender: ({ contacts }) =>
+        jest.spyOn(contacts, 'listContacts').mockReturnValue(new Promise(() => undefined)),
+    });
+
+    expect(screen.getByText('Design fair')).toBeOnTheScreen();
+  });
+
   it('asks for contacts access only when the user continues', async () => {
     const { services } = await openBirthdays({ undeterminedPermissions: ['contacts'] });
     expect(await services.contacts.getPermission()).toBe('undetermined');

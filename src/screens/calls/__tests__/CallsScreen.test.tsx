@@ -6,6 +6,7 @@ import {
   pickDateTime,
   pressButton,
   pressByRole,
+  selectOption,
 } from '../../../../test/actions';
 import { buildCall } from '../../../../test/builders/calls';
 import { renderApp } from '../../../../test/renderApp';
@@ -164,7 +165,7 @@ describe('editor', () => {
     await openNewCall();
     await pickContact('Jonas Weber');
 
-    await pressButton('020 7946 0530 · work');
+    await selectOption('Known numbers', 'work');
 
     expect(screen.getByLabelText('Number')).toHaveDisplayValue('020 7946 0530');
   });
