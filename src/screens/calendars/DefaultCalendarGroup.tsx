@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { CalendarSelectRow } from '../../components/calendar/CalendarSelectRow';
 import { FormRow } from '../../components/form/FormRow';
 import { RowGroup } from '../../components/RowGroup';
+import { DefaultTodoCalendarRow } from '../../components/todos/DefaultTodoCalendarRow';
 import { useCalendarPreferences, useSaveCalendarPreferences } from '../../hooks/calendars';
 import type { DeviceCalendar } from '../../lib/calendar/types';
 import { findDefaultCalendar } from '../../lib/events/writableCalendars';
@@ -26,6 +27,7 @@ export function DefaultCalendarGroup({ calendars }: { calendars: DeviceCalendar[
           hint="None of these calendars accepts new events."
         />
       )}
+      <DefaultTodoCalendarRow />
     </RowGroup>
   );
 }

@@ -50,3 +50,12 @@ it('starts a new event in the chosen default calendar after a restart', async ()
 
   expect(screen.getByRole('button', { name: 'Calendar, Family' })).toBeOnTheScreen();
 });
+
+it('keeps the default calendar for to-dos after a restart', async () => {
+  const { restartApp } = await renderApp({ link: 'calendars' });
+
+  await selectOption('New to-dos', 'Home');
+  await restartApp();
+
+  expect(screen.getByRole('button', { name: 'New to-dos, Home' })).toBeOnTheScreen();
+});
