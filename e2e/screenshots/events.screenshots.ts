@@ -49,6 +49,14 @@ test('read-only all-day event', async ({ page }) => {
   await captureScreen(page, 'event-detail-read-only');
 });
 
+test('event that was deleted in another app', async ({ page }) => {
+  await openApp(page, { scenario: { events: [survey] } });
+  await page.getByText(survey.title).first().waitFor();
+  await page.evaluate(() => globalThis.devScenario.events.pop());
+  await openEvent(page, survey.title);
+  await captureScreen(page, 'event-detail-missing');
+});
+
 test('event with long text', async ({ page }) => {
   await openApp(page, { scenario: 'long-text' });
   await openEvent(page, 'Quarterly planning');

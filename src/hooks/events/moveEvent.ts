@@ -11,7 +11,7 @@ import { useStores } from '../../store/stores';
 import { useRequireProduct } from '../entitlements';
 import { useShowSnackbar } from '../snackbar';
 import { useEventWrites } from './eventWrites';
-import { useRequestScope } from './recurrenceScope';
+import { useRequestChangeScope } from './recurrenceScope';
 import { useReportWriteFailure } from './writeFailure';
 
 type WriteTiming = (
@@ -41,16 +41,14 @@ function useWriteTiming(): WriteTiming {
 export function useMoveEvent(): (event: CalendarEvent, timing: EventTiming) => Promise<boolean> {
   const { entitlements } = useStores();
   const requireProduct = useRequireProduct();
-  const requestScope = useRequestScope();
+  const requestChangeScope = useRequestChangeScope();
   const writeTiming = useWriteTiming();
   const showSnackbar = useShowSnackbar();
 
   return useCallback(
     async (event, timing) => {
       const moveEvent = async (): Promise<boolean> => {
-        const scope = event.isRecurring
-          ? await requestScope({ title: 'Move repeating event?' })
-          : 'this';
+        const scope = await requestChangeScope('Move repeating event?', event, { timing });
         if (!scope) return false;
         const movedOccurrence = await writeTiming(toOccurrenceReference(event), timing, scope);
         if (!movedOccurrence) return false;
@@ -68,6 +66,6 @@ export function useMoveEvent(): (event: CalendarEvent, timing: EventTiming) => P
       requireProduct('standard', () => void moveEvent());
       return false;
     },
-    [entitlements, requireProduct, requestScope, writeTiming, showSnackbar],
+    [entitlements, requireProduct, requestChangeScope, writeTiming, showSnackbar],
   );
 }

@@ -1,6 +1,16 @@
 import { useCallback } from 'react';
-import type { RecurrenceScope } from '../../lib/calendar/types';
+import { toOccurrenceReference } from '../../lib/calendar/occurrences';
+import type {
+  CalendarEvent,
+  EventDraft,
+  EventTiming,
+  RecurrenceScope,
+} from '../../lib/calendar/types';
+import { type ChangeScopes, getChangeScopes } from '../../lib/events/changeScopes';
+import type { Formatters } from '../../lib/locale/formatters';
+import { describeRule } from '../../lib/recurrence/describeRule';
 import { useServices } from '../../services/services';
+import { useFormatters } from '../locale';
 
 type ScopeQuestion = {
   title: string;
@@ -9,6 +19,12 @@ type ScopeQuestion = {
   scopes?: RecurrenceScope[];
   isDestructive?: boolean;
 };
+
+type RequestChangeScope = (
+  title: string,
+  event: CalendarEvent,
+  changes: Partial<EventDraft>,
+) => Promise<RecurrenceScope | null>;
 
 const SCOPE_LABELS: Record<RecurrenceScope, string> = {
   this: 'This event',
@@ -27,5 +43,37 @@ export function useRequestScope(): (question: ScopeQuestion) => Promise<Recurren
         cancelLabel: 'Cancel',
       }),
     [dialogs],
+  );
+}
+
+function describeScopes(
+  { scopes, movedPattern }: ChangeScopes,
+  timing: EventTiming,
+  formatters: Formatters,
+): string {
+  if (!scopes.includes('this')) return 'This change applies from here on. Earlier events stay.';
+  if (!scopes.includes('future')) return 'To move the future events too, choose a new repeat.';
+  const question = 'Change it just this once, or from here on?';
+  if (!movedPattern) return `${question} Earlier events stay.`;
+  return `${question} The repeat would become “${describeRule(movedPattern, timing, formatters)}”.`;
+}
+
+/** Returns a function that offers the scopes that `changes` allow. A single event needs no answer. */
+export function useRequestChangeScope(): RequestChangeScope {
+  const { calendar } = useServices();
+  const formatters = useFormatters();
+  const requestScope = useRequestScope();
+  return useCallback(
+    async (title, event, changes) => {
+      if (!event.isRecurring) return 'this';
+      // Without the rule both scopes are offered, and the write refuses an unsupported one.
+      const details = await calendar
+        .getEventDetails(toOccurrenceReference(event))
+        .catch(() => null);
+      const changeScopes = getChangeScopes(details ?? { ...event, recurrenceRule: null }, changes);
+      const message = describeScopes(changeScopes, changes.timing ?? event, formatters);
+      return requestScope({ title, message, scopes: changeScopes.scopes });
+    },
+    [calendar, formatters, requestScope],
   );
 }

@@ -23,6 +23,8 @@ export type EventFormValues = Pick<
   recurrence: RecurrenceValues;
 };
 
+export type ScheduleValues = Pick<EventFormValues, 'timing' | 'recurrence'>;
+
 export type EventFormError = 'missingTitle' | 'endsBeforeStart' | RecurrenceError;
 
 export function toFormValues(
@@ -43,10 +45,7 @@ export function toFormValues(
  * Returns `timing` on the first of the chosen weekdays. A start on any other weekday would be an
  * additional occurrence.
  */
-export function getFirstOccurrenceTiming(
-  timing: EventTiming,
-  recurrence: RecurrenceValues,
-): EventTiming {
+function getFirstOccurrenceTiming({ timing, recurrence }: ScheduleValues): EventTiming {
   const startDate = getFirstDate(timing);
   const dayCount = countDaysToNextWeekday(startDate, getPattern(recurrence)?.weekdays ?? []);
   if (dayCount === 0) return timing;
@@ -58,7 +57,7 @@ export function toDraft(values: EventFormValues): EventDraft {
   return {
     calendarId: values.calendarId,
     title: values.title.trim(),
-    timing: getFirstOccurrenceTiming(values.timing, values.recurrence),
+    timing: getFirstOccurrenceTiming(values),
     location: trimToNull(values.location),
     notes: trimToNull(values.notes),
     recurrenceRule: toRule(values.recurrence, values.timing),
@@ -68,10 +67,19 @@ export function toDraft(values: EventFormValues): EventDraft {
 
 /** Both rules are built for the same timing, so that moving an event is no change of its rule. */
 function isRuleChanged(
-  savedValues: EventFormValues,
-  { recurrence, timing }: EventFormValues,
+  savedValues: ScheduleValues,
+  { recurrence, timing }: ScheduleValues,
 ): boolean {
   return toRule(recurrence, timing) !== toRule(savedValues.recurrence, timing);
+}
+
+/** `savedValues` is null for a new event. Under a saved rule, an occurrence can move to any day. */
+export function getTimingToSave(
+  savedValues: ScheduleValues | null,
+  values: ScheduleValues,
+): EventTiming {
+  if (savedValues && !isRuleChanged(savedValues, values)) return values.timing;
+  return getFirstOccurrenceTiming(values);
 }
 
 /** Returns only the fields that differ, so that whatever the editor cannot show is not written. */
@@ -82,8 +90,7 @@ export function getEventChanges(
   const saved = toDraft(savedValues);
   const draft = toDraft(values);
   const hasNewRule = isRuleChanged(savedValues, values);
-  // Under an unchanged rule, one occurrence can be on any weekday.
-  const timing = hasNewRule ? draft.timing : values.timing;
+  const timing = getTimingToSave(savedValues, values);
   return {
     ...(draft.calendarId !== saved.calendarId && { calendarId: draft.calendarId }),
     ...(draft.title !== saved.title && { title: draft.title }),

@@ -1,28 +1,22 @@
-import type { EventTiming } from '../calendar/types';
-import { getDateParts } from '../dates/calendarDate';
+import { type CalendarDate, getDateParts } from '../dates/calendarDate';
 import type { Formatters } from '../locale/formatters';
 import { describeRule } from '../recurrence/describeRule';
-import {
-  getPattern,
-  type RecurrenceValues,
-  toRule,
-  validateRecurrence,
-} from '../recurrence/recurrenceValues';
-import { getFirstOccurrenceTiming } from './eventForm';
+import { getPattern, toRule, validateRecurrence } from '../recurrence/recurrenceValues';
+import { getTimingToSave, type ScheduleValues } from './eventForm';
 import { getFirstDate } from './timing';
 
 const DAYS_IN_SHORTEST_MONTH = 28;
 
 /** Returns a sentence about an effect of `recurrence` that its fields do not show, or null. */
 function describeSideEffect(
-  recurrence: RecurrenceValues,
-  timing: EventTiming,
+  { recurrence, timing }: ScheduleValues,
+  firstDate: CalendarDate,
   { formatDate }: Formatters,
 ): string | null {
   const startDate = getFirstDate(timing);
-  const firstDate = getFirstDate(getFirstOccurrenceTiming(timing, recurrence));
   const frequency = getPattern(recurrence)?.frequency;
-  if (firstDate !== startDate) return `Next on ${formatDate(firstDate, 'longWeekdayDayMonth')}.`;
+  if (firstDate !== startDate)
+    return `The first is on ${formatDate(firstDate, 'longWeekdayDayMonth')}.`;
   if (frequency === 'MONTHLY' && getDateParts(startDate).day > DAYS_IN_SHORTEST_MONTH) {
     return 'Months without that day are skipped.';
   }
@@ -31,15 +25,17 @@ function describeSideEffect(
 
 /** Restates the editor's repeat fields. Returns undefined without a rule or with an invalid number. */
 export function describeRepeat(
-  recurrence: RecurrenceValues,
-  timing: EventTiming,
+  savedValues: ScheduleValues | null,
+  values: ScheduleValues,
   formatters: Formatters,
 ): string | undefined {
+  const { recurrence, timing } = values;
   const errors = validateRecurrence(recurrence, timing);
   const rule = toRule(recurrence, timing);
   if (!rule || errors.includes('invalidInterval') || errors.includes('invalidCount'))
     return undefined;
   const sentence = `${describeRule(rule, timing, formatters)}.`;
-  const sideEffect = describeSideEffect(recurrence, timing, formatters);
+  const firstDate = getFirstDate(getTimingToSave(savedValues, values));
+  const sideEffect = describeSideEffect(values, firstDate, formatters);
   return sideEffect ? `${sentence} ${sideEffect}` : sentence;
 }

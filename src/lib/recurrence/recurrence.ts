@@ -19,7 +19,7 @@ import {
 } from '../series/ruleParts';
 import { toScheduleInstant, toUtcCalendarDate } from '../series/schedule';
 import { MILLISECONDS_PER_SECOND } from '../series/wallTime';
-import { getWeekdayIndex, sortWeekdays } from './weekdays';
+import { omitImpliedWeekday, sortWeekdays } from './weekdays';
 
 export const FREQUENCY_UNITS = { DAILY: 'day', WEEKLY: 'week', MONTHLY: 'month', YEARLY: 'year' };
 
@@ -92,11 +92,10 @@ export function parseRecurrence(rule: string, timing: EventTiming): Recurrence |
   if (!isFrequency(parts.FREQ) || !isExpressible) return null;
 
   const weekdays = parts.BYDAY?.split(',').map((code) => WEEKDAY_CODES.indexOf(code)) ?? [];
-  const restatesStart = weekdays.every((weekday) => weekday === getWeekdayIndex(startDate));
   return {
     frequency: parts.FREQ,
     interval: Number(parts.INTERVAL) || 1,
-    weekdays: restatesStart ? [] : sortWeekdays(weekdays),
+    weekdays: omitImpliedWeekday(sortWeekdays(weekdays), startDate),
     end: parseRecurrenceEnd(parts, timing),
     weekStartCode: parts.WKST ?? null,
   };

@@ -12,6 +12,11 @@ export function sortWeekdays(weekdays: number[]): number[] {
   return WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday));
 }
 
+/** Returns an empty list if `weekdays` has only the weekday of `startDate`, which a rule implies. */
+export function omitImpliedWeekday(weekdays: number[], startDate: CalendarDate): number[] {
+  return weekdays.every((weekday) => weekday === getWeekdayIndex(startDate)) ? [] : weekdays;
+}
+
 /** Adds or removes `weekday`, but never removes the only one. */
 export function toggleWeekday(weekdays: number[], weekday: number): number[] {
   if (!weekdays.includes(weekday)) return sortWeekdays([...weekdays, weekday]);

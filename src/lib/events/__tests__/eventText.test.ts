@@ -64,14 +64,13 @@ describe('alerts', () => {
 
 describe('describeRepeat', () => {
   it.each([
-    ['FREQ=WEEKLY;BYDAY=TU', '2026-06-12', 'Next on Tuesday 16 June.'],
+    ['FREQ=WEEKLY;BYDAY=TU', '2026-06-12', 'The first is on Tuesday 16 June.'],
     ['FREQ=MONTHLY', '2026-01-31', 'Months without that day are skipped.'],
     ['FREQ=YEARLY', '2028-02-29', 'In leap years only.'],
   ] as const)('adds to %s from %s: "%s"', (rule, date, expectedText) => {
     const timing = buildAllDayTiming(date);
+    const values = { timing, recurrence: toRecurrenceValues(rule, timing) };
 
-    expect(describeRepeat(toRecurrenceValues(rule, timing), timing, formatters)).toContain(
-      expectedText,
-    );
+    expect(describeRepeat(null, values, formatters)).toContain(expectedText);
   });
 });

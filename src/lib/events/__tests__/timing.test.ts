@@ -1,7 +1,7 @@
 import { buildAllDayTiming, buildTiming } from '../../../../test/builders/events';
 import { setTimeZone, TIME_ZONES } from '../../../../test/timeZone';
 import { getDefaultEventTiming } from '../defaultTiming';
-import { getPreviewLayout } from '../timelinePreview';
+import { getDayStripLayout, getTimelineLayout } from '../previewLayout';
 import { changeEnd, changeStart, toAllDayTiming, toTimedTiming } from '../timing';
 
 describe.each(TIME_ZONES)('in %s', (timeZone) => {
@@ -58,7 +58,7 @@ describe('getDefaultEventTiming', () => {
   });
 });
 
-describe('getPreviewLayout', () => {
+describe('getTimelineLayout', () => {
   it.each([
     ['14:00', '16:00', 13, 16],
     ['00:00', '00:30', 0, 3],
@@ -67,6 +67,20 @@ describe('getPreviewLayout', () => {
   ])('shows %s to %s on the hours from %i to %i', (start, end, hourFrom, hourTo) => {
     const timing = buildTiming(`2026-06-12T${start}`, `2026-06-12T${end}`);
 
-    expect(getPreviewLayout(timing)).toMatchObject({ hourFrom, hourTo });
+    expect(getTimelineLayout(timing)).toMatchObject({ hourFrom, hourTo });
+  });
+});
+
+describe('getDayStripLayout', () => {
+  it('shows the week of an event that fits in it', () => {
+    const layout = getDayStripLayout(buildAllDayTiming('2026-06-12', 3), 'mon');
+
+    expect([layout.dates[0], layout.startIndex]).toEqual(['2026-06-08', 4]);
+  });
+
+  it('starts on the day before an event that extends into the next week', () => {
+    const layout = getDayStripLayout(buildAllDayTiming('2026-06-12', 4), 'mon');
+
+    expect([layout.dates[0], layout.startIndex]).toEqual(['2026-06-11', 1]);
   });
 });

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.rowInset,
     paddingVertical: sizes.rowGap,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

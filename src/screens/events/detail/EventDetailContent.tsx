@@ -7,8 +7,10 @@ import { useRequireProduct } from '../../../hooks/entitlements';
 import { useIsLowWindow } from '../../../hooks/windowSize';
 import { toOccurrenceReference } from '../../../lib/calendar/occurrences';
 import type { DeviceCalendar, EventDetails } from '../../../lib/calendar/types';
+import { isAtLeastOneDayLong } from '../../../lib/events/previewLayout';
 import type { RootNavigation } from '../../../navigation/types';
 import { sizes, spacing } from '../../../theme';
+import { DayStripPreview } from './DayStripPreview';
 import { DeleteEventButton } from './DeleteEventButton';
 import { EventActionTiles } from './EventActionTiles';
 import { EventFieldGroup } from './EventFieldGroup';
@@ -42,7 +44,11 @@ export function EventDetailContent({ event, calendar }: Props): ReactNode {
         <View style={hasTwoColumns ? styles.columns : styles.stack}>
           <View style={sectionStyle}>
             <EventSummary event={event} calendar={calendar} />
-            {!event.allDay && <TimelinePreview event={event} color={calendar.color} />}
+            {event.allDay || isAtLeastOneDayLong(event) ? (
+              <DayStripPreview event={event} color={calendar.color} />
+            ) : (
+              <TimelinePreview event={event} color={calendar.color} />
+            )}
           </View>
           <View style={sectionStyle}>
             <EventFieldGroup event={event} />

@@ -9,18 +9,20 @@ import { LocationRow } from './LocationRow';
 
 export function EventFieldGroup({ event }: { event: EventDetails }): ReactNode {
   const formatters = useFormatters();
-  const { location, recurrenceRule, alertOffsets } = event;
-  if (!location && !recurrenceRule && alertOffsets.length === 0) return null;
+  const { location, isRecurring, recurrenceRule, alertOffsets } = event;
+  if (!location && !isRecurring && alertOffsets.length === 0) return null;
   return (
     <RowGroup>
       {location ? <LocationRow location={location} /> : null}
-      {recurrenceRule ? (
+      {isRecurring && (
         <DetailRow
           icon="repeat-outline"
           label="Repeats"
-          text={describeRule(recurrenceRule, event, formatters)}
+          text={
+            recurrenceRule ? describeRule(recurrenceRule, event, formatters) : 'Part of a series'
+          }
         />
-      ) : null}
+      )}
       {alertOffsets.map((offset, index) => (
         <DetailRow
           key={index}

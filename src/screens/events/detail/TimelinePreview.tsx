@@ -6,7 +6,7 @@ import { GUTTER_WIDTH, HourLines } from '../../../components/grid/HourLines';
 import { useFormatters } from '../../../hooks/locale';
 import { getEventTitle } from '../../../lib/calendar/occurrences';
 import type { CalendarEvent } from '../../../lib/calendar/types';
-import { getPreviewLayout } from '../../../lib/events/timelinePreview';
+import { getTimelineLayout } from '../../../lib/events/previewLayout';
 import type { TimedEventTiming } from '../../../lib/events/timing';
 import { describeTimeRange } from '../../../lib/events/timingText';
 import { sizes } from '../../../theme';
@@ -19,7 +19,7 @@ type Props = { event: CalendarEvent & TimedEventTiming; color: string };
 /** Screen readers skip it, because it repeats the summary. The card clips a long event. */
 export function TimelinePreview({ event, color }: Props): ReactNode {
   const formatters = useFormatters();
-  const { hourFrom, hourTo, startHour, endHour } = getPreviewLayout(event);
+  const { hourFrom, hourTo, startHour, endHour } = getTimelineLayout(event);
   const visibleHourCount = Math.min(endHour, hourTo + 1) - startHour;
   return (
     <Card aria-hidden style={styles.card}>

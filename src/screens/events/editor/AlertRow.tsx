@@ -27,7 +27,7 @@ export function AlertRow({ control, savedOffsets }: Props): ReactNode {
       options={[{ value: null, label: 'None' }, ...options]}
       value={value}
       onChange={onChange}
-      hint={otherOffsets.length > 0 ? `The event keeps its ${otherAlertsText}.` : undefined}
+      hint={otherOffsets.length > 0 ? `${otherAlertsText} will be kept.` : undefined}
     />
   );
 }

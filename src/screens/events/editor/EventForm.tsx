@@ -27,9 +27,10 @@ export function EventForm({ event, defaultValues }: Props): ReactNode {
   const { saveNewEvent, saveChanges } = useSaveEvent();
   const announceSave = useAnnounceSave();
   const isNew = event === null;
+  const savedValues = isNew ? null : defaultValues;
   const form = useForm<EventFormValues>({
     defaultValues,
-    resolver: zodResolver(createEventFormSchema(isNew ? null : defaultValues)),
+    resolver: zodResolver(createEventFormSchema(savedValues)),
   });
   const { control } = form;
   const hasInitialTitle = defaultValues.title !== '';
@@ -74,7 +75,7 @@ export function EventForm({ event, defaultValues }: Props): ReactNode {
         />
       </RowGroup>
       <TimingGroup form={form} />
-      <RepeatGroup form={form} isExistingSeries={event?.isRecurring ?? false} />
+      <RepeatGroup form={form} savedValues={savedValues} />
       <RowGroup>
         <EventCalendarRow control={control} isNew={isNew} />
         <AlertRow control={control} savedOffsets={event?.alertOffsets ?? []} />

@@ -6,9 +6,9 @@ export function NoWritableCalendarState(): ReactNode {
   const { refetch } = useCalendars();
   return (
     <EmptyState
-      icon="lock-closed"
+      icon="calendar"
       title="No calendar accepts new events"
-      message="The calendars on this phone are read-only or turned off. Add a calendar account in your phone’s settings, then come back."
+      message="Yours are read-only or turned off. Add a calendar account in your phone’s settings."
       action={{ label: 'Check again', onPress: () => void refetch() }}
     />
   );

@@ -47,17 +47,23 @@ const END_OPTIONS: Option<RecurrenceValues['endType']>[] = [
   { value: 'count', label: 'After a count' },
 ];
 
-type Props = { form: UseFormReturn<EventFormValues>; isExistingSeries: boolean };
+type Props = {
+  form: UseFormReturn<EventFormValues>;
+  /** Null for a new event. */
+  savedValues: EventFormValues | null;
+};
 
 /** The repeat choice, the rows that depend on it, and the result as a sentence. */
-export function RepeatGroup({ form, isExistingSeries }: Props): ReactNode {
+export function RepeatGroup({ form, savedValues }: Props): ReactNode {
   const formatters = useFormatters();
   const { control } = form;
   const [recurrence, timing] = useWatch({ control, name: ['recurrence', 'timing'] });
   const { mode, frequency, interval, weekdays, endType, inexpressibleRule } = recurrence;
+  const isExistingSeries = savedValues !== null && savedValues.recurrence.mode !== 'never';
   const isCustom = mode === 'custom';
   const hasEditableEnd = getPattern(recurrence) !== null;
   const unit = FREQUENCY_UNITS[frequency];
+  const summary = describeRepeat(savedValues, { recurrence, timing }, formatters);
 
   function updateRecurrence(changes: Partial<RecurrenceValues>): void {
     form.setValue(
@@ -68,7 +74,7 @@ export function RepeatGroup({ form, isExistingSeries }: Props): ReactNode {
   }
 
   return (
-    <RowGroup footer={describeRepeat(recurrence, timing, formatters)}>
+    <RowGroup footer={summary}>
       <SelectRow
         label="Repeat"
         options={inexpressibleRule ? [INEXPRESSIBLE_OPTION, ...MODE_OPTIONS] : MODE_OPTIONS}

@@ -6,7 +6,11 @@ import { useFormatters } from '../../../hooks/locale';
 import { useSettings } from '../../../hooks/settings';
 import { type CalendarDate, listDates } from '../../../lib/dates/calendarDate';
 import { getWeekRange } from '../../../lib/dates/ranges';
-import { getWeekdayIndex, toggleWeekday } from '../../../lib/recurrence/weekdays';
+import {
+  getWeekdayIndex,
+  omitImpliedWeekday,
+  toggleWeekday,
+} from '../../../lib/recurrence/weekdays';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 
 type Props = {
@@ -20,7 +24,8 @@ export function WeekdayRow({ startDate, weekdays, onChange }: Props): ReactNode 
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const { weekStart } = useSettings();
-  const selectedWeekdays = weekdays.length > 0 ? weekdays : [getWeekdayIndex(startDate)];
+  const startWeekday = getWeekdayIndex(startDate);
+  const selectedWeekdays = weekdays.length > 0 ? weekdays : [startWeekday];
   return (
     <View style={styles.row}>
       {listDates(getWeekRange(startDate, weekStart)).map((date) => {
@@ -32,7 +37,9 @@ export function WeekdayRow({ startDate, weekdays, onChange }: Props): ReactNode 
             role="checkbox"
             aria-label={formatDate(date, 'weekday')}
             aria-checked={isSelected}
-            onPress={() => onChange(toggleWeekday(selectedWeekdays, weekday))}
+            onPress={() =>
+              onChange(omitImpliedWeekday(toggleWeekday(selectedWeekdays, weekday), startDate))
+            }
             style={styles.target}
           >
             <View style={[styles.disc, isSelected && styles.selectedDisc]}>
