@@ -1,5 +1,6 @@
 import type { VisibleEvent } from '../../src/lib/calendar/types';
 import { parseCalendarDate } from '../../src/lib/dates/calendarDate';
+import { buildTiming } from './events';
 
 /**
  * `start` and the exclusive `end` are dates for an all-day event, or local times such as
@@ -11,9 +12,7 @@ export function buildVisibleEvent(
   end: string,
   overrides: Partial<VisibleEvent> = {},
 ): VisibleEvent {
-  const timing = parseCalendarDate(start)
-    ? { allDay: true, start, end }
-    : { allDay: false, start: new Date(start).getTime(), end: new Date(end).getTime() };
+  const timing = parseCalendarDate(start) ? { allDay: true, start, end } : buildTiming(start, end);
   return {
     id: title,
     calendarId: 'work',

@@ -13,7 +13,7 @@ export type EventPin = {
   events: [VisibleEvent, ...VisibleEvent[]];
 };
 
-export type Placement = {
+type Placement = {
   pins: EventPin[];
   /** The events that have a pin or whose address is still pending. */
   placeableEvents: VisibleEvent[];

@@ -7,7 +7,7 @@ const MAX_DOT_COUNT = 4;
 
 export type DayMarkers = { eventCount: number; dotColors: string[] };
 
-export type MonthSummary = {
+type MonthSummary = {
   /** Has an entry for each day of the grid. */
   markersByDate: Map<CalendarDate, DayMarkers>;
   /** Each event of the agenda range once, in the order of its first day in that range. */

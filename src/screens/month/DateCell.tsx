@@ -18,7 +18,7 @@ import { opacity } from '../../theme';
 export const NUMBER_LINE_HEIGHT = 40;
 
 const REGULAR_SIZES = { height: 58, discSize: 34, dotSize: 6 };
-const NARROW_SIZES = { height: 49, discSize: 30, dotSize: 5 };
+const NARROW_SIZES = { height: 51, discSize: 30, dotSize: 5 };
 
 type Props = { date: CalendarDate; isInMonth: boolean; markers: DayMarkers | undefined };
 
