@@ -56,7 +56,7 @@ export async function createFakeServices(scenario: DevScenario, host: HostServic
     notifications: createFakeNotifications(context),
     openSqlExecutor: async () => executeOrFail,
     orientation: createFakeOrientation(),
-    settingsPane: createFakeSettingsPane(context),
+    settingsPane: createFakeSettingsPane(),
     todoSource: createFakeTodoSource(context),
     MapView: getFakeMapView(context),
   } satisfies Services;

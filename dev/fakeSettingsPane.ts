@@ -1,13 +1,12 @@
 import type { PaneValues } from '../src/lib/settings/paneValues';
 import type { SettingsPane } from '../src/services/settingsPane';
-import type { FakeContext } from './scenario';
 
 type FakeSettingsPane = SettingsPane & {
   /** Change these to simulate an edit in the system settings. */
   values: PaneValues;
 };
 
-export function createFakeSettingsPane(_context: FakeContext): FakeSettingsPane {
+export function createFakeSettingsPane(): FakeSettingsPane {
   const values: PaneValues = {};
   return {
     values,
