@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTodoCalendars } from '../../hooks/todos';
+import { filterWritableCalendars } from '../../lib/events/writableCalendars';
 import type { FieldMessageProps } from '../form/FieldMessage';
 import { SelectRow } from '../form/SelectRow';
 
@@ -12,8 +13,9 @@ type Props = FieldMessageProps & {
 /** Chooses among the calendars that accept to-dos. `value` is a calendar id. */
 export function TodoCalendarRow(props: Props): ReactNode {
   const { data: calendars = [] } = useTodoCalendars();
+  const writableCalendars = filterWritableCalendars(calendars);
   const options = calendars
-    .filter(({ id, isWritable }) => isWritable || id === props.value)
+    .filter((calendar) => calendar.id === props.value || writableCalendars.includes(calendar))
     .map(({ id, title, accountName, color }) => ({
       value: id,
       label: title,

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     paddingRight: sizes.rowGap,
   },
   circle: { width: CIRCLE_SIZE, height: CIRCLE_SIZE, borderRadius: radius.full },
-  ring: { borderWidth: 1.75 },
+  ring: { borderWidth: 2 },
   fill: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useToday } from '../../hooks/clock';
+import { useIsNarrowWindow } from '../../hooks/narrowWindow';
 import { useSaveState } from '../../hooks/saveState';
 import { useOpenTodoIds } from '../../hooks/todos';
 import type { DateRange } from '../../lib/dates/calendarDate';
@@ -30,6 +31,7 @@ export function TodoPanelContent({ todos, week, onOverduePress }: Props): ReactN
   const isCollapsed = useStore(localState, (state) => state.isTodoPanelCollapsed);
   const saveLocalState = useSaveState(localState);
   const today = useToday();
+  const isNarrowWindow = useIsNarrowWindow();
   const openIds = useOpenTodoIds(todos);
   const { weekTodos, overdueCount } = useMemo(() => {
     const openTodos = todos.filter(({ id }) => openIds.has(id));
@@ -38,6 +40,12 @@ export function TodoPanelContent({ todos, week, onOverduePress }: Props): ReactN
       overdueCount: countOverdueBeforeWeek(openTodos, week, today),
     };
   }, [todos, openIds, week, today]);
+
+  function formatOpenCount(): string {
+    const countText = formatCappedCount(countOpenTodos(weekTodos));
+    if (isNarrowWindow && overdueCount > 0) return countText;
+    return weekTodos.length > 0 ? `${countText} open` : 'None due';
+  }
 
   function addTodo(): void {
     const due = week.start > today ? week.start : null;
@@ -58,9 +66,7 @@ export function TodoPanelContent({ todos, week, onOverduePress }: Props): ReactN
             isFixed
             style={styles.count}
           >
-            {weekTodos.length > 0
-              ? `${formatCappedCount(countOpenTodos(weekTodos))} open`
-              : 'None due'}
+            {formatOpenCount()}
           </Text>
           {overdueCount > 0 && (
             <Touchable onPress={onOverduePress} style={styles.overdueLink}>

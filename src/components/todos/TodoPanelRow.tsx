@@ -10,6 +10,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useTodoAppearance } from './todoAppearance';
 import { TodoCheckbox } from './TodoCheckbox';
+import { TodoContactName } from './TodoContactName';
 import { TodoTitle } from './TodoTitle';
 
 export const TodoPanelRow = memo(function TodoPanelRow({ todo }: { todo: Todo }): ReactNode {
@@ -27,14 +28,9 @@ export const TodoPanelRow = memo(function TodoPanelRow({ todo }: { todo: Todo })
         <View style={styles.texts}>
           <TodoTitle todo={todo} variant="body" numberOfLines={1} />
           {todo.contactName ? (
-            <>
-              <Text variant="secondary" color="secondary">
-                ·
-              </Text>
-              <Text variant="secondary" color="secondary" numberOfLines={1} style={styles.contact}>
-                {todo.contactName}
-              </Text>
-            </>
+            <Text variant="secondary" color="secondary" numberOfLines={1}>
+              <TodoContactName name={todo.contactName} />
+            </Text>
           ) : null}
         </View>
         {todo.due !== null && !todo.completed && (
@@ -48,8 +44,14 @@ export const TodoPanelRow = memo(function TodoPanelRow({ todo }: { todo: Todo })
 });
 
 const styles = StyleSheet.create({
-  row: { height: sizes.touchTarget, flexDirection: 'row', paddingRight: sizes.rowInset },
+  row: { flex: 1, flexDirection: 'row', paddingRight: sizes.rowInset },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  contact: { maxWidth: '40%' },
+  // The contact wraps to a second line before the title is truncated.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

@@ -5,13 +5,13 @@ import { getTodoContact } from '../../lib/todos/contact';
 import type { Todo } from '../../lib/todos/types';
 import type { RootNavigation } from '../../navigation/types';
 import { sizes, spacing } from '../../theme';
-import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { PriorityFlag } from './PriorityFlag';
 import { useTodoAppearance } from './todoAppearance';
 import { TodoCallButton } from './TodoCallButton';
 import { TodoCheckbox } from './TodoCheckbox';
+import { TodoContactName } from './TodoContactName';
 import { TodoTitle } from './TodoTitle';
 
 type Props = AccessibilityProps & { todo: Todo };
@@ -21,7 +21,7 @@ export const TodoRow = memo(function TodoRow({ todo, ...accessibilityProps }: Pr
   const navigation = useNavigation<RootNavigation>();
   const { calendar, statusColor, statusText, accessibilityLabel } = useTodoAppearance(todo);
   const contact = getTodoContact(todo);
-  const detailText = contact?.name ?? calendar?.title;
+  const hasDetail = contact !== null || calendar !== undefined;
 
   return (
     <View style={styles.row}>
@@ -34,17 +34,13 @@ export const TodoRow = memo(function TodoRow({ todo, ...accessibilityProps }: Pr
       >
         <View style={styles.texts}>
           <TodoTitle todo={todo} variant="rowTitle" numberOfLines={2} />
-          {statusText || detailText ? (
+          {statusText || hasDetail ? (
             <Text variant="secondary" color="secondary" numberOfLines={2}>
               <Text variant="secondary" color={statusColor} isTabular>
                 {statusText}
               </Text>
-              {statusText && detailText ? ' · ' : null}
-              {contact && <Icon name="person" size={11} color="secondary" />}
-              {contact && '\u00a0'}
-              <Text variant="secondary" color="secondary">
-                {detailText}
-              </Text>
+              {statusText && hasDetail ? ' · ' : null}
+              {contact ? <TodoContactName name={contact.name} /> : calendar?.title}
             </Text>
           ) : null}
         </View>

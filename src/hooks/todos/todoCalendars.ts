@@ -34,8 +34,8 @@ function useDatabaseTodoCalendars(): TodoCalendarsQuery {
   const { data: deviceCalendars, isFetched, refetch } = useCalendars();
   const calendars = useMemo(() => {
     const readableCalendars = isGranted && deviceCalendars ? deviceCalendars : [];
-    return [...readableCalendars, createBuiltInCalendar(colors.todos)];
-  }, [isGranted, deviceCalendars, colors.todos]);
+    return [...readableCalendars, createBuiltInCalendar(colors.secondary)];
+  }, [isGranted, deviceCalendars, colors.secondary]);
   const isLoaded = isGranted ? isFetched : permissionQuery.isFetched;
   return { data: isLoaded ? calendars : undefined, isError: false, refetch };
 }
