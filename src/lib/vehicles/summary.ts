@@ -4,7 +4,7 @@ import type { CostCategory, TripPurpose } from './types';
 export type CostShare = { category: CostCategory | 'fuel'; amount: number };
 
 /** The aggregates of one vehicle's records in a period. */
-export type PeriodTotals = {
+type PeriodTotals = {
   /** Includes the lowest and the highest reading of the period. Empty if it has no reading. */
   readings: number[];
   readingBeforePeriod: number | null;

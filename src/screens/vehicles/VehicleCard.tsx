@@ -12,6 +12,11 @@ import { sizes, spacing } from '../../theme';
 import { useOpenNewRecord } from './openNewRecord';
 import { VehicleFigures } from './VehicleFigures';
 
+const QUICK_ACTIONS = [
+  { kind: 'trip', label: 'Trip' },
+  { kind: 'refuel', label: 'Refuel' },
+] as const;
+
 type Props = { vehicle: Vehicle; onPress: () => void };
 
 export function VehicleCard({ vehicle, onPress }: Props): ReactNode {
@@ -32,24 +37,18 @@ export function VehicleCard({ vehicle, onPress }: Props): ReactNode {
       </Touchable>
       <VehicleFigures vehicle={vehicle} onPress={onPress} />
       <View style={styles.actions}>
-        <Button
-          label="Trip"
-          accessibilityLabel={`Add trip to ${vehicle.name}`}
-          icon="add"
-          variant="tinted"
-          color="car"
-          onPress={() => openNewRecord('trip')}
-          style={styles.action}
-        />
-        <Button
-          label="Refuel"
-          accessibilityLabel={`Add refuel to ${vehicle.name}`}
-          icon="add"
-          variant="tinted"
-          color="car"
-          onPress={() => openNewRecord('refuel')}
-          style={styles.action}
-        />
+        {QUICK_ACTIONS.map(({ kind, label }) => (
+          <Button
+            key={kind}
+            label={label}
+            accessibilityLabel={`Add ${kind} to ${vehicle.name}`}
+            icon="add"
+            variant="tinted"
+            color="car"
+            onPress={() => openNewRecord(kind)}
+            style={styles.action}
+          />
+        ))}
       </View>
     </Card>
   );

@@ -29,7 +29,7 @@ function explainMissingConsumption({ history, range, fuelType }: Props): string 
   const noun = fuelType === 'electric' ? 'full charge' : 'full tank';
   if (history.fullTankCount === 0) return `Log two ${noun}s to see your consumption.`;
   if (range && history.intervals.length > 0) {
-    return `No ${noun} in this period gives a consumption figure.`;
+    return `Consumption needs two ${noun}s, the second one in this period.`;
   }
   return `Log one more ${noun} to see your consumption.`;
 }
