@@ -32,6 +32,7 @@ export function HeaderActions({ vehicle, kind, period }: Props): ReactNode {
       headerTitle: () => (
         <Text
           role="heading"
+          aria-level="1"
           variant="heading"
           weight="semibold"
           numberOfLines={1}
