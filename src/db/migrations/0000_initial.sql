@@ -42,6 +42,11 @@ CREATE TABLE `todos` (
 	CONSTRAINT "todos_due" CHECK("todos"."due_date" IS NULL OR "todos"."due_at" IS NULL)
 );
 --> statement-breakpoint
+CREATE TABLE `todo_transfers` (
+	`todo_id` text PRIMARY KEY NOT NULL,
+	`reminder_id` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `costs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,
