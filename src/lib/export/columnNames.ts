@@ -1,0 +1,23 @@
+/** The headers of the car log's CSV files, without their units. Import recognises files by them. */
+export const COLUMN_NAMES = {
+  date: 'Date',
+  vehicle: 'Vehicle',
+  plate: 'Plate',
+  fuelType: 'Fuel type',
+  notes: 'Notes',
+  fromPlace: 'From',
+  toPlace: 'To',
+  odoStart: 'Odometer start',
+  odoEnd: 'Odometer end',
+  distance: 'Distance',
+  purpose: 'Purpose',
+  odometer: 'Odometer',
+  quantity: 'Volume',
+  energy: 'Energy',
+  totalPrice: 'Total price',
+  fullTank: 'Full tank',
+  isPreviousRefuelMissing: 'Previous refuel missing',
+  station: 'Station',
+  category: 'Category',
+  amount: 'Amount',
+} as const;
