@@ -1,11 +1,19 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { CalendarService } from '../../services/calendar';
 import { useServices } from '../../services/services';
 import { EVENT_DETAILS_KEY, getEventDetailsQuery } from './eventDetails';
 import { EVENT_LISTS_KEY } from './eventQueries';
 
 type EventWrites = Pick<CalendarService, 'createEvent' | 'updateEvent' | 'deleteEvent'>;
+
+export function useReloadEventLists(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey: EVENT_LISTS_KEY }),
+    [queryClient],
+  );
+}
 
 /**
  * Returns the calendar's writes. Each settles after the mounted event queries have reloaded, which
@@ -14,10 +22,9 @@ type EventWrites = Pick<CalendarService, 'createEvent' | 'updateEvent' | 'delete
 export function useEventWrites(): EventWrites {
   const { calendar } = useServices();
   const queryClient = useQueryClient();
+  const reloadLists = useReloadEventLists();
 
   return useMemo(() => {
-    const reloadLists = (): Promise<void> =>
-      queryClient.invalidateQueries({ queryKey: EVENT_LISTS_KEY });
     const reloadDetails = (): Promise<void> =>
       queryClient.invalidateQueries({ queryKey: EVENT_DETAILS_KEY });
 
@@ -36,5 +43,5 @@ export function useEventWrites(): EventWrites {
         await queryClient.invalidateQueries({ queryKey: EVENT_DETAILS_KEY, refetchType: 'none' });
       },
     };
-  }, [calendar, queryClient]);
+  }, [calendar, queryClient, reloadLists]);
 }

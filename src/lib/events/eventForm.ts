@@ -115,7 +115,7 @@ export function validateEventForm(
   if (values.title.trim() === '' && !wasUntitled) errors.push('missingTitle');
   if (endsBeforeStart(values.timing)) errors.push('endsBeforeStart');
   if (JSON.stringify(values.recurrence) !== JSON.stringify(savedValues?.recurrence)) {
-    errors.push(...validateRecurrence(values.recurrence, values.timing));
+    errors.push(...validateRecurrence(values.recurrence, getTimingToSave(savedValues, values)));
   }
   return errors;
 }

@@ -11,7 +11,7 @@ const LINK = new RegExp(
 
 const SENTENCE_PUNCTUATION = ".,;:!?'’”]";
 
-export type TextSegment = { text: string; url: string | null };
+type TextSegment = { text: string; url: string | null };
 
 /** Returns whether all of `text` is one URL, such as the address of a video call. */
 export function isUrl(text: string): boolean {

@@ -15,8 +15,9 @@ function describeSideEffect(
 ): string | null {
   const startDate = getFirstDate(timing);
   const frequency = getPattern(recurrence)?.frequency;
-  if (firstDate !== startDate)
+  if (firstDate !== startDate) {
     return `The first is on ${formatDate(firstDate, 'longWeekdayDayMonth')}.`;
+  }
   if (frequency === 'MONTHLY' && getDateParts(startDate).day > DAYS_IN_SHORTEST_MONTH) {
     return 'Months without that day are skipped.';
   }
@@ -32,8 +33,9 @@ export function describeRepeat(
   const { recurrence, timing } = values;
   const errors = validateRecurrence(recurrence, timing);
   const rule = toRule(recurrence, timing);
-  if (!rule || errors.includes('invalidInterval') || errors.includes('invalidCount'))
-    return undefined;
+  const hasInvalidNumber = errors.includes('invalidInterval') || errors.includes('invalidCount');
+  if (!rule || hasInvalidNumber) return undefined;
+
   const sentence = `${describeRule(rule, timing, formatters)}.`;
   const firstDate = getFirstDate(getTimingToSave(savedValues, values));
   const sideEffect = describeSideEffect(values, firstDate, formatters);

@@ -85,6 +85,12 @@ describe('validateEventForm', () => {
     expect(validateEventForm(null, values)).toEqual(['endsBeforeStart']);
   });
 
+  it('refuses a repeat that ends before the first of its weekdays', () => {
+    const values = buildValues({ recurrenceRule: 'FREQ=WEEKLY;BYDAY=FR;UNTIL=20260610T225959Z' });
+
+    expect(validateEventForm(null, values)).toEqual(['repeatEndsBeforeStart']);
+  });
+
   it('lets the last occurrence move past the end of its series', () => {
     const saved = buildValues({ recurrenceRule: 'FREQ=WEEKLY;UNTIL=20260608T225959Z' });
 

@@ -3,6 +3,7 @@ import { answerDialog, pressButton, pressByRole } from '../../../../test/actions
 import { buildTimedEvent } from '../../../../test/builders/events';
 import { buildVehicle } from '../../../../test/builders/vehicles';
 import { listSavedEvents, renderEventDetail } from '../../../../test/eventActions';
+import { renderApp } from '../../../../test/renderApp';
 import { getFirstDate } from '../../../lib/events/timing';
 
 const DATE = '2026-06-08';
@@ -58,6 +59,16 @@ describe('content', () => {
 
     expect(screen.getByText('This event is no longer here')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  });
+
+  it('removes an event from the week once it turns out to be deleted', async () => {
+    const { scenario } = await renderApp({ events: [survey] });
+    scenario.events = [];
+
+    await pressButton(/Site survey/);
+    await pressButton('Go back');
+
+    expect(screen.getByText('No events this week')).toBeOnTheScreen();
   });
 
   it('hides Edit and Delete on a read-only calendar', async () => {

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { DevScenario } from '../../../../dev/scenario';
 import {
   answerDialog,
   enterText,
+  flushUpdates,
   pickDateTime,
   pressButton,
   selectOption,
@@ -12,6 +14,7 @@ import {
   buildTimedEvent,
 } from '../../../../test/builders/events';
 import { listSavedEvents, renderEventDetail } from '../../../../test/eventActions';
+import { renderApp } from '../../../../test/renderApp';
 import { setTimeZone } from '../../../../test/timeZone';
 import { getFirstDate } from '../../../lib/events/timing';
 
@@ -158,5 +161,40 @@ describe('a recurring event', () => {
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Review');
     expect(updateEvent).not.toHaveBeenCalled();
+  });
+});
+
+describe('a move on the grid', () => {
+  const event = buildTimedEvent('Survey', '2026-06-08T14:00');
+
+  async function renderMoveToNextDay(scenario: DevScenario = {}) {
+    const app = await renderApp({ orientation: 'landscape', events: [event], ...scenario });
+    const action = { nativeEvent: { actionName: 'nextDay' } };
+    const block = await screen.findByLabelText(/^Survey/);
+    await flushUpdates(() => fireEvent(block, 'accessibilityAction', action));
+    return app;
+  }
+
+  it('is reverted by Undo', async () => {
+    const { services } = await renderMoveToNextDay();
+
+    await pressButton('Undo');
+
+    expect((await listSavedEvents(services)).map(getFirstDate)).toEqual(['2026-06-08']);
+  });
+
+  it('opens the upgrade sheet instead of writing on the free tier', async () => {
+    const { services } = await renderMoveToNextDay({ ownedProductIds: [] });
+
+    expect(screen.getByRole('button', { name: /^Buy Standard/ })).toBeOnTheScreen();
+    expect((await listSavedEvents(services)).map(getFirstDate)).toEqual(['2026-06-08']);
+  });
+
+  it('names the weekdays that a series would move to', async () => {
+    const series = { ...event, recurrenceRule: 'FREQ=WEEKLY;BYDAY=MO' };
+
+    await renderMoveToNextDay({ events: [series] });
+
+    expect(screen.getByTestId('dialog')).toHaveTextContent(/Every week on Tuesday/);
   });
 });

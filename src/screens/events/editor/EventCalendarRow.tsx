@@ -29,7 +29,7 @@ export function EventCalendarRow({ control, isNew }: Props): ReactNode {
     <FormRow
       label="Calendar"
       value={calendar?.title}
-      hint="To use another calendar on this phone, duplicate the event."
+      hint="To use another calendar, duplicate the event."
     >
       {calendar && <ColorDot color={calendar.color} size={10} />}
     </FormRow>
