@@ -18,6 +18,9 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
 
 const NODE_TEST_DIRECTORIES = ['src/lib', 'src/db', 'src/store', 'dev', 'plugins', 'modules'];
 
+// The d3 packages ship .mjs files, which the default pattern does not match.
+const MJS_TRANSFORM = { '\\.mjs$': 'babel-jest' };
+
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
@@ -31,6 +34,7 @@ function createPhoneProject({ watchPlugins, ...preset }, displayName) {
     ...preset,
     ...sharedOptions,
     displayName,
+    transform: { ...preset.transform, ...MJS_TRANSFORM },
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       // Metro uses the source, whose gesture callbacks become worklets; the CommonJS build's do not.
@@ -52,6 +56,7 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'node',
+      transform: { '\\.[jt]sx?$': 'babel-jest', ...MJS_TRANSFORM },
       testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
     },
     createPhoneProject(iosPreset, 'ios'),
