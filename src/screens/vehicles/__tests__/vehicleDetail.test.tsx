@@ -46,6 +46,14 @@ describe('the summary', () => {
     expect(screen.getByText('Insurance €120.00')).toBeOnTheScreen();
   });
 
+  it('gives the consumption line as text', async () => {
+    await openVehicleDetail(records);
+
+    expect(screen.getByLabelText(/^Consumption/)).toHaveAccessibleName(
+      'Consumption from 10 May 2026 to 5 Jun 2026 in L/100 km: lowest 7.0, highest 8.0, latest 8.0',
+    );
+  });
+
   it('follows the unit and currency settings', async () => {
     const settings = { unit: 'mi', volumeUnit: 'usGallons', currency: 'GBP' };
     await openVehicleDetail({ ...records, settings });

@@ -12,6 +12,7 @@ import type { PeriodSummary } from '../../../lib/vehicles/summary';
 import type { FuelType } from '../../../lib/vehicles/types';
 import { sizes } from '../../../theme';
 import { FigureRow } from '../FigureRow';
+import { ConsumptionChart } from './ConsumptionChart';
 import { CostBreakdown } from './CostBreakdown';
 import { TripBreakdown } from './TripBreakdown';
 
@@ -39,6 +40,7 @@ export const VehicleSummary = memo(function VehicleSummary(props: Props): ReactN
   const formatters = useVehicleFormatters();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const average = calculateAverageConsumption(filterByRange(history.intervals, range));
+  const chartFigures = filterByRange([...history.figuresByRefuelId.values()], range);
 
   function updateWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
@@ -61,6 +63,9 @@ export const VehicleSummary = memo(function VehicleSummary(props: Props): ReactN
       <FigureRow figures={keyFigures} variant="title" />
       {average === null && (
         <Notice icon="information-circle" color="car" message={explainMissingConsumption(props)} />
+      )}
+      {chartFigures.length > 1 && (
+        <ConsumptionChart figures={chartFigures} fuelType={fuelType} width={width} />
       )}
       <CostBreakdown summary={summary} width={width} />
       <TripBreakdown distancesKm={summary.tripDistancesKm} width={width} />
