@@ -1,8 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { DeviceCalendar } from '../../lib/calendar/types';
 import { findDefaultCalendar } from '../../lib/events/writableCalendars';
 import { createBuiltInCalendar } from '../../lib/todos/calendars';
-import type { DeviceCalendar } from '../../lib/calendar/types';
 import { useServices } from '../../services/services';
 import { useTheme } from '../../theme';
 import { useCalendarPermission, useCalendarPreferences, useCalendars } from '../calendars';

@@ -6,6 +6,7 @@ import {
   pressButton,
   pressByRole,
 } from '../../../../test/actions';
+import { buildTimedEvent } from '../../../../test/builders/events';
 import { buildTodo, TODO_CALENDARS } from '../../../../test/builders/todos';
 import { renderApp } from '../../../../test/renderApp';
 import * as labels from '../../../lib/todos/labels';
@@ -224,4 +225,20 @@ describe('alerts', () => {
 
     expect(screen.getByText('Open · 2')).toBeOnTheScreen();
   });
+});
+
+it('draws the events of the Week while the to-do read is pending', async () => {
+  await renderTodos({
+    link: 'week',
+    events: [buildTimedEvent('Site survey', '2026-06-10T14:00')],
+    beforeRender: async (services) => {
+      const executeSql = await services.openSqlExecutor();
+      services.openSqlExecutor = async () => (statement, parameters) =>
+        statement.includes('from "todos"')
+          ? new Promise(() => {})
+          : executeSql(statement, parameters);
+    },
+  });
+
+  expect(screen.getByText('Site survey')).toBeOnTheScreen();
 });
