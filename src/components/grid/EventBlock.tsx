@@ -15,7 +15,7 @@ type Props = {
   /** The calendar's colour. */
   color: string;
   height: number;
-  /** Uses smaller text, and cuts long words off instead of breaking them over lines. */
+  /** Uses smaller text and padding, so that fewer words break over lines. */
   isNarrow?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   },
   narrowBlock: { paddingLeft: 2, paddingRight: 0 },
   text: { maxWidth: '100%' },
-  narrowText: { minWidth: 48, letterSpacing: -0.2 },
+  narrowText: { letterSpacing: -0.2 },
 });

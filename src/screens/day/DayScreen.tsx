@@ -21,7 +21,7 @@ import type { CalendarViewScreenProps } from '../../navigation/types';
 import { DayGrid } from './DayGrid';
 import { WeekStrip } from './WeekStrip';
 
-const SKELETON = <GridSkeleton dayCount={1} />;
+const SKELETON = <GridSkeleton dayCount={1} hasAxis />;
 
 export function DayScreen({ navigation, route }: CalendarViewScreenProps<'Day'>): ReactNode {
   const { formatDate } = useFormatters();

@@ -43,6 +43,12 @@ export function DayHeadings({ week }: { week: DateRange }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { height: HEADING_HEIGHT, flexDirection: 'row' },
-  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+  },
   todayHeading: { gap: spacing.xs },
 });

@@ -104,7 +104,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.outline,
   },
   todayRow: { backgroundColor: applyOpacity(colors.accent, 0.08) },
-  date: { width: 62, alignItems: 'center', justifyContent: 'center', paddingVertical: 5 },
+  // The maximum height keeps the date near the top of a long row.
+  date: {
+    width: 62,
+    maxHeight: 140,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 5,
+  },
   weekday: { letterSpacing: 0.5, textTransform: 'uppercase' },
   entries: { flex: 1, justifyContent: 'center', paddingVertical: 5 },
   placeholder: {

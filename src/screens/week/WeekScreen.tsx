@@ -29,7 +29,7 @@ export function WeekScreen({ route: { params } }: WeekScreenProps): ReactNode {
   }, [params]);
 
   const skeleton = isLandscape ? (
-    <GridSkeleton dayCount={DAYS_PER_WEEK} />
+    <GridSkeleton dayCount={DAYS_PER_WEEK} hasAxis />
   ) : (
     <SkeletonList rowCount={DAYS_PER_WEEK} />
   );
