@@ -6,11 +6,11 @@ import { useRequireProduct } from '../../hooks/entitlements';
 import { useMoveEvent } from '../../hooks/events/moveEvent';
 import { useFormatters } from '../../hooks/locale';
 import { useShowSnackbar } from '../../hooks/snackbar';
-import { formatTimeRange } from '../../lib/calendar/eventLabels';
 import { getEventTitle, getOccurrenceKey } from '../../lib/calendar/occurrences';
 import type { VisibleEvent } from '../../lib/calendar/types';
 import { type CalendarDate, toCalendarDate } from '../../lib/dates/calendarDate';
 import type { TimedEventTiming } from '../../lib/events/timing';
+import { describeTimeRange } from '../../lib/events/timingText';
 import { type DragOffset, type DragTarget, ZERO_OFFSET } from '../../lib/layout/drag';
 import { listDragAreas } from '../../lib/layout/dragAreas';
 import { applyDragOffset, getSlotTiming } from '../../lib/layout/dragTiming';
@@ -24,7 +24,12 @@ import { DragPreview } from './DragPreview';
 import { useDragGesture } from './useDragGesture';
 import type { GridScroll } from './useGridScroll';
 
-type Drag = { target: DragTarget; offset: DragOffset };
+type Drag = {
+  target: DragTarget;
+  offset: DragOffset;
+  /** The event as it was before the drag. Undefined for a free slot. */
+  event: (VisibleEvent & TimedEventTiming) | undefined;
+};
 
 type Props = {
   firstDate: CalendarDate;
@@ -58,24 +63,20 @@ export function DragLayer({
     [layout, writableCalendarIds],
   );
 
-  function findEvent({ eventKey }: DragTarget): (VisibleEvent & TimedEventTiming) | undefined {
+  function findEvent({ eventKey }: DragTarget): Drag['event'] {
     return layout.blocks
       .map(({ segment }) => segment.event)
       .find((event) => getOccurrenceKey(event) === eventKey);
   }
 
-  function getTiming({ target, offset }: Drag): TimedEventTiming {
-    return applyDragOffset(
-      findEvent(target) ?? getSlotTiming(target, firstDate),
-      target.mode,
-      offset,
-    );
+  function getTiming({ target, offset, event }: Drag): TimedEventTiming {
+    return applyDragOffset(event ?? getSlotTiming(target, firstDate), target.mode, offset);
   }
 
   function startDrag(target: DragTarget): void {
     haptics.playFeedback(target.isReadOnly ? 'error' : 'impact');
     if (target.isReadOnly) showSnackbar({ text: 'This event’s calendar is read-only.' });
-    else setDrag({ target, offset: ZERO_OFFSET });
+    else setDrag({ target, offset: ZERO_OFFSET, event: findEvent(target) });
   }
 
   function updateDrag(offset: DragOffset, fingerY: number): void {
@@ -86,11 +87,10 @@ export function DragLayer({
 
   /** The preview stays at the drop position until the write has succeeded or been abandoned. */
   async function finishDrag(drop: Drag): Promise<void> {
-    const event = findEvent(drop.target);
     const timing = getTiming(drop);
     setDrag(drop);
-    if (event) {
-      await moveEvent(event, timing);
+    if (drop.event) {
+      await moveEvent(drop.event, timing);
     } else if (drop.target.eventKey === null) {
       requireProduct('standard', () =>
         navigation.navigate('EventEditor', { initialValues: { timing } }),
@@ -106,15 +106,12 @@ export function DragLayer({
     testId: `drag-${firstDate}`,
     onStart: startDrag,
     onSnap: updateDrag,
-    onDrop: (target, offset) => void finishDrag({ target, offset }),
+    onDrop: (target, offset) => void finishDrag({ target, offset, event: findEvent(target) }),
     onCancel: () => setDrag(null),
   });
 
-  function renderPreview({ target, offset }: Drag): ReactNode {
-    const event = findEvent(target);
-    // A moved event has a new key, and the page already draws it at its new time.
-    if (target.eventKey !== null && !event) return null;
-    const timing = getTiming({ target, offset });
+  function renderPreview({ target, offset, event }: Drag): ReactNode {
+    const timing = getTiming({ target, offset, event });
     const dayText = formatters.formatDate(toCalendarDate(timing.start), 'weekdayDay');
     return (
       <DragPreview
@@ -125,7 +122,7 @@ export function DragLayer({
         color={event?.color ?? colors.accent}
         timeText={joinDetails([
           offset.dayCount !== 0 && dayText,
-          formatTimeRange(timing, formatters),
+          describeTimeRange(timing, formatters),
         ])}
       />
     );

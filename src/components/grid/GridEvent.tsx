@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { formatTimeRange, getEventLabel } from '../../lib/calendar/eventLabels';
+import { getEventLabel } from '../../lib/calendar/eventLabels';
 import { getEventTitle } from '../../lib/calendar/occurrences';
 import type { VisibleEvent } from '../../lib/calendar/types';
 import type { TimedEventTiming } from '../../lib/events/timing';
+import { describeTimeRange } from '../../lib/events/timingText';
 import { applyDragOffset } from '../../lib/layout/dragTiming';
 import { BLOCK_INSET, type Frame } from '../../lib/layout/gridGeometry';
 import type { Formatters } from '../../lib/locale/formatters';
@@ -38,7 +39,7 @@ function getBlockTexts(props: Props): { title: string; detail?: string } {
   if (width >= MIN_WIDTH_FOR_ALL_DETAILS) {
     return {
       title: arrows ? `${arrows} ${title}` : title,
-      detail: joinDetails([formatTimeRange(event, formatters), event.location]),
+      detail: joinDetails([describeTimeRange(event, formatters), event.location]),
     };
   }
   if (arrows) return { title: `${arrows} ${startTime} ${title}` };

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { formatTimeRange } from '../../lib/calendar/eventLabels';
 import { getEventTitle } from '../../lib/calendar/occurrences';
 import type { VisibleEvent } from '../../lib/calendar/types';
+import { describeTimeRange } from '../../lib/events/timingText';
 import { BLOCK_INSET } from '../../lib/layout/gridGeometry';
 import type { GridOverflow } from '../../lib/layout/gridLayout';
 import type { Formatters } from '../../lib/locale/formatters';
@@ -46,7 +46,7 @@ export function OverflowBlock({ overflow, formatters, onOpen }: Props): ReactNod
           options={segments.map(({ event }) => ({
             value: event,
             label: getEventTitle(event),
-            description: joinDetails([formatTimeRange(event, formatters), event.location]),
+            description: joinDetails([describeTimeRange(event, formatters), event.location]),
             dotColor: event.color,
           }))}
           onSelect={onOpen}

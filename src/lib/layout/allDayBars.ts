@@ -2,14 +2,14 @@ import { createRange, groupBy } from '../collections';
 import { countDaysBetween, type DateRange } from '../dates/calendarDate';
 
 /** An item that covers the day columns from `startIndex` up to, but not including, `endIndex`. */
-export type AllDayBar<Item> = {
+type AllDayBar<Item> = {
   item: Item;
   startIndex: number;
   endIndex: number;
   rowIndex: number;
 };
 
-export type AllDayLayout<Item> = {
+type AllDayLayout<Item> = {
   bars: AllDayBar<Item>[];
   rowCount: number;
   /** The days whose last row shows a count instead of a bar. */
