@@ -3,7 +3,7 @@ import type { FuelType } from './types';
 
 export const KM_PER_MILE = 1.609344;
 export const LITRES_PER_US_GALLON = 3.785411784;
-const LITRES_PER_UK_GALLON = 4.54609;
+export const LITRES_PER_UK_GALLON = 4.54609;
 
 export type UnitSettings = Pick<Settings, 'unit' | 'volumeUnit'>;
 
