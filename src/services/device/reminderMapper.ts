@@ -3,6 +3,7 @@ import { type Instant, toCalendarDate, toInstant } from '../../lib/dates/calenda
 import { hasDueTime } from '../../lib/todos/due';
 import type { TodoDue } from '../../lib/todos/types';
 import type { Reminder, ReminderChanges } from '../todos';
+import { toWritableAlarm } from './calendar/iosAlarms';
 import { fromIosRule, toIosRule } from './calendar/iosRecurrence';
 
 type NativeDetails = Parameters<ExpoCalendar['createReminder']>[0];
@@ -19,7 +20,7 @@ function formatNativeDate(date: TodoDue): string {
 }
 
 function readAlarms(reminder: ExpoCalendarReminder): Alarm[] {
-  return reminder.alarms ?? [];
+  return (reminder.alarms ?? []).map(toWritableAlarm);
 }
 
 function isDueAlarm(alarm: Alarm, dueInstant: Instant | null): boolean {

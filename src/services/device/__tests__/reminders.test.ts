@@ -152,6 +152,17 @@ describe('writing', () => {
     expect(reminder.update.mock.lastCall[0].alarms).toEqual(expectedAlarms);
   });
 
+  it('keeps the coordinates of a location alarm when the due date changes', async () => {
+    const coord = { latitude: 52.52, longitude: 13.405 };
+    const { service, reminder } = installReminder({
+      alarms: [{ structuredLocation: { title: 'Home', proximity: 'enter', coord } }],
+    });
+
+    await service.updateReminder('reminder', { due: '2026-06-12' });
+
+    expect(reminder.update.mock.lastCall[0].alarms[0].structuredLocation.coords).toEqual(coord);
+  });
+
   it('converts the weekdays of a copied rule from Sunday = 1 to Monday = 1', async () => {
     const daysOfTheWeek = [1, 2].map((dayOfTheWeek) => ({ dayOfTheWeek, weekNumber: 0 }));
     const { service, list } = installReminder({

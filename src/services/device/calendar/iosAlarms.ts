@@ -25,7 +25,11 @@ function listTimedAlarms(event: ExpoCalendarEvent): TimedAlarm[] {
     .sort((first, second) => first.alertOffset - second.alertOffset);
 }
 
-function toWritableAlarm({ absoluteDate, relativeOffset = 0, structuredLocation }: Alarm): Alarm {
+export function toWritableAlarm({
+  absoluteDate,
+  relativeOffset = 0,
+  structuredLocation,
+}: Alarm): Alarm {
   const { coord, ...location }: ReadAlarmLocation = structuredLocation ?? {};
   return {
     ...(absoluteDate ? { absoluteDate } : { relativeOffset: Math.round(relativeOffset) }),
