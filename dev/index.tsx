@@ -5,6 +5,7 @@ import { App } from '../src/App';
 import type { FakeServices } from './createFakeServices';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { DesktopFrame } from './preview/DesktopFrame';
+import { preventScrollDuringDrag } from './preview/touchDrag';
 import './preview/preview.css';
 
 function PreviewApp(): ReactNode {
@@ -25,6 +26,8 @@ function PreviewApp(): ReactNode {
     </>
   );
 }
+
+if (Platform.OS === 'web') preventScrollDuringDrag();
 
 const isDesktopWindow = Platform.OS === 'web' && innerWidth > 600 && innerHeight > 500;
 
