@@ -58,9 +58,9 @@ export function getMinuteOfDay(instant: Instant): number {
   return date.getHours() * MINUTES_PER_HOUR + date.getMinutes();
 }
 
-/** Returns `text` if it is an existing day in `YYYY-MM-DD` form, otherwise null. */
+/** Returns `text` if it is a day of the years 1000–2999 in `YYYY-MM-DD` form, otherwise null. */
 export function parseCalendarDate(text: string | undefined): CalendarDate | null {
-  if (!text || !/^\d{4}-\d{2}-\d{2}$/.test(text)) return null;
+  if (!text || !/^[12]\d{3}-\d{2}-\d{2}$/.test(text)) return null;
   const date = toCalendarDate(toLocalDate(text as CalendarDate));
   return date === text ? date : null;
 }
