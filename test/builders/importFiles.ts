@@ -21,10 +21,7 @@ ${FUELIO_LOG_HEADER}
 "Annual premium","2025-03-20 10:00","0","31","Paid by card","420.5","0","0"
 `;
 
-export const FUELLY_HEADER =
-  'car_name, model, km/l,  odometer, km, litres, price, city_percentage, fuelup_date, date_added, tags, notes, missed_fuelup, partial_fuelup, latitude, longitude, brand';
-
-export const FUELLY_FILE = `${FUELLY_HEADER}
+export const FUELLY_FILE = `car_name, model, km/l,  odometer, km, litres, price, city_percentage, fuelup_date, date_added, tags, notes, missed_fuelup, partial_fuelup, latitude, longitude, brand
 "Van","Transit",20,21000.0,600,30,2.0,50,2025-03-24,2025-03-24 20:00:00,"","Tyres checked",0,0,,,"Harbour Road"
 "Van","Transit",0,20400.0,400,20,2.0,50,2025-03-14,2025-03-14 20:00:00,"","",0,1,,,""
 "Van","Transit",0,20000.0,0,40,2.0,50,2025-03-04,2025-03-04 20:00:00,"","",0,0,,,""

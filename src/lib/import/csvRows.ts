@@ -51,7 +51,7 @@ export function normalizeCsvText(text: string): string {
 }
 
 /**
- * Yields the non-blank rows of a result of `normalizeCsvText`. Each row is parsed separately, so
+ * Yields the rows of a result of `normalizeCsvText`. Each row is parsed separately, so
  * that a stray quote does not affect the rows after it.
  */
 export function* iterateCsvRows(text: string, delimiter: string): Generator<CsvRow> {
@@ -61,7 +61,7 @@ export function* iterateCsvRows(text: string, delimiter: string): Generator<CsvR
     const { cells: rawCells, length, isMalformed } = parseRowAt(text, offset, delimiter);
     const cells = rawCells.map((cell) => cell.trim());
     const endOffset = offset + length;
-    if (cells.some(Boolean)) yield { line, endOffset, cells, isMalformed };
+    yield { line, endOffset, cells, isMalformed };
     line += text.slice(offset, endOffset).split('\n').length - 1;
     offset = endOffset;
   }

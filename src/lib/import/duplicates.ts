@@ -17,6 +17,11 @@ function getRefuelKey({ date, odometer, litres }: Refuel): string {
   return `${odometer > 0 ? getNumberKey(odometer) : getTimeKey(date)} ${getNumberKey(litres)}`;
 }
 
+/** Still matches after the user has corrected the reading of a refuel marked for review. */
+function getPurchaseKey({ date, litres, totalPrice }: Refuel): string {
+  return `${getTimeKey(date)} ${getNumberKey(litres)} ${getNumberKey(totalPrice)}`;
+}
+
 function getTripKey({ date, odoStart, odoEnd }: Trip): string {
   return `${getNumberKey(odoStart)} ${odoEnd > odoStart ? getNumberKey(odoEnd) : getTimeKey(date)}`;
 }
@@ -25,25 +30,32 @@ function getCostKey({ date, amount }: CostItem): string {
   return `${getTimeKey(date)} ${getNumberKey(amount)}`;
 }
 
+/** Returns `items` without one item for each of `otherItems` that has the same key. */
 async function omitMatches<Item>(
   items: Item[],
-  storedItems: Item[],
+  otherItems: Item[],
   getKey: (item: Item) => string,
 ): Promise<Item[]> {
-  if (items.length === 0 || storedItems.length === 0) return items;
+  if (items.length === 0 || otherItems.length === 0) return items;
   const unmatchedCounts = new Map<string, number>();
-  await forEachInBatches(storedItems, (item) => {
+  await forEachInBatches(otherItems, (item) => {
     const key = getKey(item);
     unmatchedCounts.set(key, (unmatchedCounts.get(key) ?? 0) + 1);
   });
-  const newItems: Item[] = [];
+  const remainingItems: Item[] = [];
   await forEachInBatches(items, (item) => {
     const key = getKey(item);
     const unmatchedCount = unmatchedCounts.get(key) ?? 0;
     if (unmatchedCount > 0) unmatchedCounts.set(key, unmatchedCount - 1);
-    else newItems.push(item);
+    else remainingItems.push(item);
   });
-  return newItems;
+  return remainingItems;
+}
+
+async function omitStoredRefuels(refuels: Refuel[], storedRefuels: Refuel[]): Promise<Refuel[]> {
+  const unmatchedRefuels = await omitMatches(refuels, storedRefuels, getRefuelKey);
+  const unmatchedStoredRefuels = await omitMatches(storedRefuels, refuels, getRefuelKey);
+  return omitMatches(unmatchedRefuels, unmatchedStoredRefuels, getPurchaseKey);
 }
 
 /** Each stored record cancels one equal record of `source`, so repeats within a file survive. */
@@ -52,7 +64,7 @@ export async function omitStoredRecords(
   stored: RecordLists,
 ): Promise<RecordLists> {
   return {
-    refuels: await omitMatches(source.refuels, stored.refuels, getRefuelKey),
+    refuels: await omitStoredRefuels(source.refuels, stored.refuels),
     costs: await omitMatches(source.costs, stored.costs, getCostKey),
     trips: await omitMatches(source.trips, stored.trips, getTripKey),
   };

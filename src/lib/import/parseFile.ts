@@ -12,6 +12,7 @@ import { findTables, type ParsedFile } from './tables';
 
 export const MAX_FILE_MEGABYTES = 20;
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_LINE_COUNT = 500_000;
 const MAX_MALFORMED_ROW_COUNT = 1000;
 
 /** The header of the first records must lie within this many characters. */
@@ -51,6 +52,10 @@ export async function parseFile(
   const { format, delimiter } = detectFormat(rawText);
 
   const text = normalizeCsvText(rawText);
+  if (text.split('\n', MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {
+    throw new ImportRefusal({ code: 'tooManyLines' });
+  }
+
   const rows: CsvRow[] = [];
   let malformedRowCount = 0;
   await forEachInBatches(iterateCsvRows(text, delimiter), (row) => {

@@ -23,7 +23,7 @@ export type Adjustment = { line: number } & (
 
 export type RefusalReason =
   | { code: 'tooLarge' | 'unreadable' | 'emptyFile' | 'notText' | 'unknownFormat' }
-  | { code: 'tooManyMalformedRows' | 'tooManyVehicles' }
+  | { code: 'tooManyLines' | 'tooManyMalformedRows' | 'tooManyVehicles' }
   | { code: 'missingColumn'; source: string; line: number; column: string }
   | { code: 'noRecords'; firstSkip: Skip | undefined }
   | { code: 'openQuestion'; question: Question };

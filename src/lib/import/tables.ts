@@ -20,6 +20,7 @@ function splitSections(rows: CsvRow[], { sectionMarker }: ImportFormat): Section
   const sections: Section[] = [{ name: '', line: 1, rows: [] }];
   for (const row of rows) {
     const usedCells = row.cells.filter(Boolean);
+    if (usedCells.length === 0) continue;
     const onlyCell = usedCells.length === 1 ? usedCells[0] : undefined;
     const name = onlyCell && sectionMarker?.exec(onlyCell)?.[1];
     if (name) sections.push({ name, line: row.line, rows: [] });

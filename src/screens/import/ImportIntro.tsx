@@ -26,8 +26,7 @@ export function ImportIntro({ onChooseFile }: { onChooseFile: () => void }): Rea
           Bring your history with you
         </Text>
         <Text color="secondary" isCentered>
-          Export a CSV file from your fuel app and choose it here. You’ll see what’s in it before
-          anything is added.
+          Export a CSV file from your fuel app and choose it here. You’ll see a preview first.
         </Text>
       </View>
       <RowGroup

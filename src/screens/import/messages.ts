@@ -1,4 +1,4 @@
-import { MAX_FILE_MEGABYTES } from '../../lib/import/parseFile';
+import { MAX_FILE_MEGABYTES, MAX_LINE_COUNT } from '../../lib/import/parseFile';
 import type { Adjustment, CellProblem, RefusalReason, SkipReason } from '../../lib/import/problems';
 import type { Question } from '../../lib/import/questions';
 import { MAX_VEHICLE_COUNT } from '../../lib/import/readRows';
@@ -62,6 +62,8 @@ export function describeRefusal(reason: RefusalReason): string {
   switch (reason.code) {
     case 'tooLarge':
       return `This file is larger than ${MAX_FILE_MEGABYTES} MB. Export one vehicle or a shorter period at a time.`;
+    case 'tooManyLines':
+      return `This file has ${MAX_LINE_COUNT.toLocaleString('en-GB')} lines or more. Export one vehicle or a shorter period at a time.`;
     case 'unreadable':
       return 'This file couldn’t be opened. Check that it’s on this phone and saved as CSV (UTF-8).';
     case 'emptyFile':

@@ -61,7 +61,7 @@ export function FilePreview({
     return (
       <ActionLayout action={newRecordCount > 0 ? importAction : chooseAction}>
         <SourceCard file={file} />
-        <PreviewNotices plans={plans} currency={currency} skips={skips} />
+        <PreviewNotices plans={plans} currency={currency} skips={skips} adjustments={adjustments} />
         <QuestionGroup questions={questions} answers={choices.answers} onAnswer={addAnswer} />
         {plans.map((plan) => (
           <VehiclePlanGroup

@@ -6,9 +6,9 @@ import { useSettings } from '../../../hooks/settings';
 import { countDuplicates, countNewRecords, countReviewMarks } from '../../../lib/import/plan';
 import { countSkippedRows } from '../../../lib/import/problems';
 
-type Props = Pick<ImportPreview, 'plans' | 'currency' | 'skips'>;
+type Props = Pick<ImportPreview, 'plans' | 'currency' | 'skips' | 'adjustments'>;
 
-export function PreviewNotices({ plans, currency, skips }: Props): ReactNode {
+export function PreviewNotices({ plans, currency, skips, adjustments }: Props): ReactNode {
   const { formatCount } = useFormatters();
   const settings = useSettings();
   const duplicateCount = countDuplicates(plans);
@@ -35,6 +35,12 @@ export function PreviewNotices({ plans, currency, skips }: Props): ReactNode {
           icon="warning"
           color="warning"
           message={`${formatCount(reviewCount, 'refuel')} out of odometer order will be imported and marked for review.`}
+        />
+      )}
+      {adjustments.length > 0 && (
+        <Notice
+          icon="information-circle"
+          message="Some rows are for another tank, fuel or currency. See below how they’re kept."
         />
       )}
       {currency !== undefined && currency !== settings.currency && (
