@@ -4,14 +4,14 @@ import { groupBy } from '../../lib/collections';
 import type { Todo } from '../../lib/todos/types';
 import type { Reminder, ReminderService } from '../../services/todos';
 import type { Database } from '../database';
-import { todoTransfers } from '../schema/todoTransfers';
 import { saveExtras } from '../todoExtras';
+import { insertTransfer, listTransfers } from '../todoTransfers';
 
 function saveTransfer(database: Database, todo: Todo, reminderId: string): Promise<void> {
   const { id: todoId, priority, contactId, contactName } = todo;
   return database.runTransaction(async (transaction) => {
     await saveExtras(transaction, reminderId, { priority, contactId, contactName });
-    await transaction.insert(todoTransfers).values({ todoId, reminderId });
+    await insertTransfer(transaction, { todoId, reminderId });
   });
 }
 
@@ -26,7 +26,7 @@ export async function transferTodos(
   defaultListId: string | null,
 ): Promise<void> {
   const lists = await reminderService.listCalendars();
-  const transfers = await database.orm.select().from(todoTransfers);
+  const transfers = await listTransfers(database.orm);
   const transferredTodoIds = new Set(transfers.map(({ todoId }) => todoId));
   const claimedReminderIds = new Set(transfers.map(({ reminderId }) => reminderId));
   // An interruption or a reinstall leaves reminders without a transfer row. They match by content.

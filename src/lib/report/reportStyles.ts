@@ -39,9 +39,9 @@ table { width: 100%; table-layout: fixed; border-spacing: 0; margin-top: 16pt; }
 thead { break-inside: avoid; break-after: avoid; }
 tr {
   display: grid;
-  grid-template-columns: 60pt minmax(0, 4fr) 46pt 46pt 44pt 50pt minmax(0, 3fr);
-  column-gap: 7pt;
-  padding: 4pt;
+  grid-template-columns: 62pt minmax(0, 4fr) 54pt 54pt 44pt 48pt minmax(0, 3fr);
+  column-gap: 4pt;
+  padding: 3pt 4pt;
   border-bottom: 0.5pt solid ${colors.outline};
   break-inside: avoid;
 }
@@ -50,7 +50,7 @@ th { text-align: left; font-size: 7.5pt; font-weight: 600; color: ${colors.secon
 .month th { font-size: 11pt; font-weight: 700; color: ${colors.text}; }
 .month td { text-align: right; color: ${colors.secondary}; }
 .columns { background: ${colors.screen}; }
-.number { text-align: right; }
+.number { text-align: right; white-space: nowrap; }
 .distance { font-weight: 600; }
 .purpose { padding-left: 6pt; }
 .business { font-weight: 600; color: ${colors.car}; }

@@ -33,8 +33,7 @@ export function BackupOverview({ storedCounts, onPick }: Props): ReactNode {
       <ContentColumn>
         <StatusCard {...status} createdAt={lastBackupAt}>
           <Text color="secondary">
-            Your records live only on this phone. Save a backup somewhere else, such as your cloud
-            drive.
+            Your records live only on this phone. Keep a backup somewhere else, like a cloud drive.
           </Text>
           <BackUpButton />
           <PickBackupButton onPick={onPick} />

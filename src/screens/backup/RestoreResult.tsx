@@ -3,20 +3,22 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/states/EmptyState';
 import type { RestoreOutcome } from '../../hooks/backup/restore';
 import { useLinks } from '../../hooks/links';
+import { useTodoPermission } from '../../hooks/todos';
 
 const PARTIAL_RESTORE_MESSAGES: Record<Exclude<RestoreOutcome, 'complete'>, string> = {
   settingsNotSaved:
     'Your calls and car log are back, but the settings couldn’t be saved. Check that your phone has free storage.',
   remindersDenied:
-    'Everything is back except your to-dos. Turn on Reminders access, then restore this backup again.',
+    'Your to-dos need Reminders access. Turn it on, then restore again. Everything else is back.',
   remindersFailed:
-    'Everything is back except some to-dos, which Reminders didn’t accept. Trying again adds only the missing ones.',
+    'Some to-dos couldn’t be added to Reminders. Trying again adds only those. Everything else is back.',
 };
 
 type Props = { outcome: RestoreOutcome; onRetry: () => void; onClose: () => void };
 
 export function RestoreResult({ outcome, onRetry, onClose }: Props): ReactNode {
   const { openSystemSettings } = useLinks();
+  const { isGranted } = useTodoPermission();
   if (outcome === 'complete') {
     return (
       <EmptyState
@@ -35,7 +37,7 @@ export function RestoreResult({ outcome, onRetry, onClose }: Props): ReactNode {
       title="Partly restored"
       message={PARTIAL_RESTORE_MESSAGES[outcome]}
       action={
-        outcome === 'remindersDenied'
+        outcome === 'remindersDenied' && !isGranted
           ? { label: 'Open Settings', onPress: openSystemSettings }
           : { label: 'Try again', onPress: onRetry }
       }
