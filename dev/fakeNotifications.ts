@@ -7,7 +7,7 @@ import { createEmitter } from './emitter';
 import { createFakePermission, type FakePermission } from './fakePermission';
 import type { FakeContext } from './scenario';
 
-export type FakeNotifications = NotificationService &
+type FakeNotifications = NotificationService &
   FakePermission & {
     /** Returns the pending notifications of `group`, or of all groups, earliest first. */
     listPending: (group?: NotificationGroup) => LocalNotification[];

@@ -10,7 +10,7 @@ import { openDatabase } from '../../db/database';
 import { getWeekRange } from '../../lib/dates/ranges';
 import { ServicesContext } from '../../services/services';
 import { createStores, StoresContext } from '../../store/stores';
-import { useBirthdaysInRange } from '../birthdays';
+import { useBirthdaysInRange, useRemoveDuplicateBirthdays } from '../birthdays';
 import { useCallsInRange } from '../calls';
 import { DatabaseContext } from '../database';
 import { createQueryClient } from '../queryClient';
@@ -83,4 +83,30 @@ it('does not prompt for contacts access to list birthdays', async () => {
   });
 
   expect(await services.contacts.getPermission()).toBe('undetermined');
+});
+
+describe('useRemoveDuplicateBirthdays', () => {
+  const calendars = [{ id: 'birthdays', title: 'Birthdays', isBirthdayCalendar: true }];
+  const event = {
+    calendarId: 'birthdays',
+    title: 'Maya’s Birthday',
+    allDay: true,
+    start: '2026-06-10',
+    end: '2026-06-11',
+  };
+
+  it('drops the system’s event for a contact’s birthday', async () => {
+    const { result } = await renderForWeek(useRemoveDuplicateBirthdays, { calendars });
+
+    expect(result.current([event])).toEqual([]);
+  });
+
+  it('keeps that event without the add-on', async () => {
+    const { result } = await renderForWeek(useRemoveDuplicateBirthdays, {
+      calendars,
+      ownedProductIds: [],
+    });
+
+    expect(result.current([event])).toEqual([event]);
+  });
 });
