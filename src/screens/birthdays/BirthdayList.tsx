@@ -42,6 +42,7 @@ export function BirthdayList({ birthdays, header, footer }: Props): ReactNode {
   );
   return (
     <GroupedList
+      testID="birthday-list"
       sections={sections}
       getItemKey={getBirthdayKey}
       renderItem={(birthday) => <BirthdayRow birthday={birthday} />}

@@ -47,11 +47,11 @@ describe('list', () => {
   it('groups by month from the next birthday on, with next year under a divider', async () => {
     await openBirthdays();
 
-    const headings = screen
+    const headings = within(screen.getByTestId('birthday-list'))
       .getAllByRole('heading')
       .map((heading) => String(heading.props.children));
 
-    expect(headings.slice(1)).toEqual(['June', '2027', 'February']);
+    expect(headings).toEqual(['June', '2027', 'February']);
   });
 
   it('shows the date, the days to go and a dash for an unknown age', async () => {

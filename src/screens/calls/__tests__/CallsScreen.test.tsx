@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import {
   answerDialog,
   enterText,
@@ -61,9 +61,11 @@ describe('list', () => {
   it('groups calls by day, newest first', async () => {
     await openCalls({ calls: [DENTAL_CALL, buildCall({ at: '2025-12-30T10:00' }), JONAS_CALL] });
 
-    const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+    const headings = within(screen.getByTestId('call-list'))
+      .getAllByRole('heading')
+      .map((heading) => heading.props.children);
 
-    expect(headings.slice(1)).toEqual(['Today', 'Monday 8 June', '30 December 2025']);
+    expect(headings).toEqual(['Today', 'Monday 8 June', '30 December 2025']);
   });
 
   it.each([
