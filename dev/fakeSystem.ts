@@ -18,7 +18,7 @@ export const FAKE_REGION: Region = {
   uses24HourClock: true,
 };
 
-export type FakeLinks = Links & {
+type FakeLinks = Links & {
   /** Maps searches are recorded as `maps:LOCATION`, and the system settings as `app-settings:`. */
   openedUrls: string[];
   subscribeToOpenedUrls: Links['subscribeToUrls'];
@@ -48,7 +48,7 @@ export function createFakeLinks(launchUrl: string | null): FakeLinks {
   };
 }
 
-export type FakeLifecycle = AppLifecycle & {
+type FakeLifecycle = AppLifecycle & {
   reloadCount: number;
   setForeground: (isForeground: boolean) => void;
   pressBackButton: () => void;
