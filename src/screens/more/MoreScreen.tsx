@@ -5,12 +5,11 @@ import { MenuRow } from '../../components/MenuRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Tile } from '../../components/Tile';
 import { useCalendars, useVisibleCalendars } from '../../hooks/calendars';
 import { useIsOwned } from '../../hooks/entitlements';
 import type { MoreScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-
-import { ViewTile } from './ViewTile';
 
 export function MoreScreen({ navigation }: MoreScreenProps<'More'>): ReactNode {
   const ownsStandard = useIsOwned('standard');
@@ -23,9 +22,24 @@ export function MoreScreen({ navigation }: MoreScreenProps<'More'>): ReactNode {
       <ScrollView>
         <ContentColumn>
           <View style={styles.tiles}>
-            <ViewTile icon="today" label="Day" onPress={() => navigation.navigate('Day')} />
-            <ViewTile icon="grid" label="Month" onPress={() => navigation.navigate('Month')} />
-            <ViewTile icon="list" label="Year" onPress={() => navigation.navigate('Year')} />
+            <Tile
+              color="accent"
+              icon="today"
+              label="Day"
+              onPress={() => navigation.navigate('Day')}
+            />
+            <Tile
+              color="accent"
+              icon="grid"
+              label="Month"
+              onPress={() => navigation.navigate('Month')}
+            />
+            <Tile
+              color="accent"
+              icon="list"
+              label="Year"
+              onPress={() => navigation.navigate('Year')}
+            />
           </View>
           <RowGroup>
             <MenuRow
