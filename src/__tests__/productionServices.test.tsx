@@ -7,6 +7,7 @@ import { createDeviceServices } from '../services/device/createDeviceServices';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: async () => true,
