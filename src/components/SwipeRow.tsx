@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import type { AccessibilityProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type Deletion, useConfirmDeletion } from '../hooks/dialogs';
 import { createThemedStyles } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,14 +10,15 @@ import { Touchable } from './Touchable';
 type Props = {
   /** The id of the record in the row. A recycled row closes when it changes. */
   recordId: string;
-  onDelete: () => void;
+  deletion: Deletion;
   /** Spread the argument on the row's control: it is the screen reader's alternative to the swipe. */
   children: (deleteActionProps: AccessibilityProps) => ReactNode;
 };
 
 /** Reveals a Delete button when the row is swiped to the left. */
-export function SwipeRow({ recordId, onDelete, children }: Props): ReactNode {
+export function SwipeRow({ recordId, deletion, children }: Props): ReactNode {
   const styles = useStyles();
+  const confirmDeletion = useConfirmDeletion();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   useEffect(() => swipeableRef.current?.reset(), [recordId]);
@@ -27,7 +29,7 @@ export function SwipeRow({ recordId, onDelete, children }: Props): ReactNode {
         aria-hidden
         onPress={() => {
           swipeableRef.current?.close();
-          onDelete();
+          void confirmDeletion(deletion);
         }}
         style={styles.deleteButton}
       >
@@ -48,7 +50,7 @@ export function SwipeRow({ recordId, onDelete, children }: Props): ReactNode {
     >
       {children({
         accessibilityActions: [{ name: 'delete', label: 'Delete' }],
-        onAccessibilityAction: () => onDelete(),
+        onAccessibilityAction: () => void confirmDeletion(deletion),
       })}
     </Swipeable>
   );

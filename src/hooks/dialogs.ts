@@ -29,3 +29,23 @@ export function useShowError(): (title: string, message: string) => void {
     [dialogs],
   );
 }
+
+export type Deletion = Pick<Confirmation, 'title' | 'message'> & {
+  onDelete: () => Promise<unknown>;
+};
+
+/** Returns a function that asks, deletes, reports a failure and resolves to whether it deleted. */
+export function useConfirmDeletion(): (deletion: Deletion) => Promise<boolean> {
+  const confirmAction = useConfirm();
+  const showError = useShowError();
+  return async ({ title, message, onDelete }) => {
+    if (!(await confirmAction({ title, message, confirmLabel: 'Delete' }))) return false;
+    try {
+      await onDelete();
+      return true;
+    } catch {
+      showError('Couldn’t delete', 'Nothing was removed. Please try again.');
+      return false;
+    }
+  };
+}

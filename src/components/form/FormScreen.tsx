@@ -2,7 +2,7 @@ import { type ParamListBase, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { type Confirmation, useConfirm, useShowError } from '../../hooks/dialogs';
+import { type Deletion, useConfirmDeletion, useShowError } from '../../hooks/dialogs';
 import { useDiscardGuard } from '../../hooks/discardGuard';
 import { useRegisterOpenForm } from '../../hooks/lifecycle';
 import { useServices } from '../../services/services';
@@ -24,10 +24,7 @@ type Props<Values extends FieldValues, Output, Result> = {
   /** Enables Save before any change, for a new record whose initial values are worth saving. */
   isPrefilled?: boolean;
   /** Adds a delete button that asks first and then goes back. */
-  deletion?: Pick<Confirmation, 'title' | 'message'> & {
-    label: string;
-    onDelete: () => Promise<unknown>;
-  };
+  deletion?: Deletion & { label: string };
   children: ReactNode;
 };
 
@@ -44,7 +41,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
 }: Props<Values, Output, Result>): ReactNode {
   const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
   const { haptics } = useServices();
-  const confirmAction = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const showError = useShowError();
   const { isDirty, isSubmitting, submitCount } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
@@ -75,14 +72,9 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   }
 
   async function deleteRecord(): Promise<void> {
-    if (!deletion || !(await confirmAction({ ...deletion, confirmLabel: 'Delete' }))) return;
-    try {
-      await deletion.onDelete();
-      allowLeaving();
-      navigation.goBack();
-    } catch {
-      showError('Couldn’t delete', 'Nothing was removed. Please try again.');
-    }
+    if (!deletion || !(await confirmDeletion(deletion))) return;
+    allowLeaving();
+    navigation.goBack();
   }
 
   // The header calls the latest handler without being set again on each keystroke.

@@ -4,7 +4,6 @@ import { GroupedList, type ListSection } from '../../components/GroupedList';
 import { SwipeRow } from '../../components/SwipeRow';
 import { useDeleteCall } from '../../hooks/calls';
 import { useToday } from '../../hooks/clock';
-import { useConfirm, useShowError } from '../../hooks/dialogs';
 import { useFormatters } from '../../hooks/locale';
 import type { CallEntry } from '../../lib/calls/types';
 import { groupBy } from '../../lib/collections';
@@ -34,8 +33,6 @@ function formatDayHeader(date: CalendarDate, today: CalendarDate, formatters: Fo
 export function CallList({ calls, onEndReached }: Props): ReactNode {
   const today = useToday();
   const formatters = useFormatters();
-  const confirmAction = useConfirm();
-  const showError = useShowError();
   const deleteCall = useDeleteCall();
 
   const sections = useMemo((): ListSection<CallEntry>[] => {
@@ -47,13 +44,6 @@ export function CallList({ calls, onEndReached }: Props): ReactNode {
     }));
   }, [calls, today, formatters]);
 
-  async function confirmDeletion(call: CallEntry): Promise<void> {
-    if (!(await confirmAction({ ...describeDeletion(call), confirmLabel: 'Delete' }))) return;
-    await deleteCall(call.id).catch(() =>
-      showError('Couldn’t delete', 'The call is still in your log. Please try again.'),
-    );
-  }
-
   return (
     <GroupedList
       testID="call-list"
@@ -61,7 +51,10 @@ export function CallList({ calls, onEndReached }: Props): ReactNode {
       getItemKey={getCallKey}
       onEndReached={onEndReached}
       renderItem={(call) => (
-        <SwipeRow recordId={call.id} onDelete={() => void confirmDeletion(call)}>
+        <SwipeRow
+          recordId={call.id}
+          deletion={{ ...describeDeletion(call), onDelete: () => deleteCall(call.id) }}
+        >
           {(deleteActionProps) => <CallRow call={call} {...deleteActionProps} />}
         </SwipeRow>
       )}

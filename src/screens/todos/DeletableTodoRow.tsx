@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { SwipeRow } from '../../components/SwipeRow';
 import { TodoRow } from '../../components/todos/TodoRow';
-import { useConfirm, useShowError } from '../../hooks/dialogs';
 import { useDeleteTodo } from '../../hooks/todos';
 import type { Todo } from '../../lib/todos/types';
 import { getDeletionPrompt } from './deletionPrompt';
@@ -9,19 +8,13 @@ import { getDeletionPrompt } from './deletionPrompt';
 type Props = { todo: Todo };
 
 export const DeletableTodoRow = memo(function DeletableTodoRow({ todo }: Props): ReactNode {
-  const confirmAction = useConfirm();
-  const showError = useShowError();
   const deleteTodo = useDeleteTodo();
 
-  async function handleDelete(): Promise<void> {
-    if (!(await confirmAction({ ...getDeletionPrompt(todo), confirmLabel: 'Delete' }))) return;
-    await deleteTodo(todo.id).catch(() =>
-      showError('Couldn’t delete', 'Nothing was removed. Please try again.'),
-    );
-  }
-
   return (
-    <SwipeRow recordId={todo.id} onDelete={handleDelete}>
+    <SwipeRow
+      recordId={todo.id}
+      deletion={{ ...getDeletionPrompt(todo), onDelete: () => deleteTodo(todo.id) }}
+    >
       {(deleteActionProps) => <TodoRow todo={todo} {...deleteActionProps} />}
     </SwipeRow>
   );

@@ -4,7 +4,6 @@ import { SwipeRow } from '../../../components/SwipeRow';
 import { CostRow } from '../../../components/vehicles/CostRow';
 import { RefuelRow } from '../../../components/vehicles/RefuelRow';
 import { TripRow } from '../../../components/vehicles/TripRow';
-import { useConfirm, useShowError } from '../../../hooks/dialogs';
 import { useFormatters } from '../../../hooks/locale';
 import { toCalendarDate } from '../../../lib/dates/calendarDate';
 import type { FuelType, VehicleRecord } from '../../../lib/vehicles/types';
@@ -15,18 +14,8 @@ type Props = { record: VehicleRecord; fuelType: FuelType };
 /** A trip, refuel or cost that a swipe can delete. */
 export const RecordRow = memo(function RecordRow({ record, fuelType }: Props): ReactNode {
   const { formatDate } = useFormatters();
-  const confirmAction = useConfirm();
-  const showError = useShowError();
   const getDeletion = useRecordDeletion();
   const caption = formatDate(toCalendarDate(record.date), 'dayMonth');
-
-  async function deleteRecord(): Promise<void> {
-    const { title, message, onDelete } = getDeletion(record);
-    if (!(await confirmAction({ title, message, confirmLabel: 'Delete' }))) return;
-    await onDelete().catch(() =>
-      showError('Couldn’t delete', 'Nothing was removed. Please try again.'),
-    );
-  }
 
   function renderRow(deleteActionProps: AccessibilityProps): ReactNode {
     const rowProps = { caption, ...deleteActionProps };
@@ -41,7 +30,7 @@ export const RecordRow = memo(function RecordRow({ record, fuelType }: Props): R
   }
 
   return (
-    <SwipeRow recordId={record.id} onDelete={deleteRecord}>
+    <SwipeRow recordId={record.id} deletion={getDeletion(record)}>
       {renderRow}
     </SwipeRow>
   );
