@@ -12,7 +12,7 @@ type FileOperation = 'pick' | 'read' | 'share';
 /** The `text` of a PDF is its HTML source. */
 type SharedFile = { name: string; type: 'csv' | 'json' | 'pdf'; text: string };
 
-export type FakeFiles = FileService & {
+type FakeFiles = FileService & {
   sharedFiles: SharedFile[];
   /** The number of times that a picked file's content was read. */
   readCount: number;

@@ -7,6 +7,7 @@ type DecimalSeparator = Notation['decimalSeparator'];
 
 const MAX_VALUE = 999_999_999;
 const CURRENCY_SYMBOL = /[$€£¥₹]/;
+const THREE_DIGIT_GROUP = /[.,]\d{3}(?!\d)/;
 const EXPONENT_NUMBER = /^\d+([.,]\d+)?e[+-]?\d+$/i;
 
 function parseWithSeparator(text: string, decimalSeparator: DecimalSeparator): number | null {
@@ -17,13 +18,16 @@ function parseWithSeparator(text: string, decimalSeparator: DecimalSeparator): n
 
 /** Whether `text` is like `1,234`, whose separator can group digits or start the fraction. */
 function isAmbiguous(text: string): boolean {
+  if (!THREE_DIGIT_GROUP.test(text)) return false;
   return parseWithSeparator(text, '.') !== parseWithSeparator(text, ',');
 }
 
 /** Returns the last separator of `text`, unless it repeats and therefore groups digits. */
 function findLastSeparator(text: string): DecimalSeparator | undefined {
   const separator = text.lastIndexOf('.') > text.lastIndexOf(',') ? '.' : ',';
-  return text.split(separator).length === 2 ? separator : undefined;
+  return text.includes(separator) && text.indexOf(separator) === text.lastIndexOf(separator)
+    ? separator
+    : undefined;
 }
 
 /** Returns the decimal separator that `text` proves, if any. */

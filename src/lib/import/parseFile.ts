@@ -13,7 +13,7 @@ import { findTables, type ParsedFile } from './tables';
 export const MAX_FILE_MEGABYTES = 20;
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_LINE_COUNT = 500_000;
-const MAX_MALFORMED_ROW_COUNT = 1000;
+const MAX_MALFORMED_ROW_COUNT = 100;
 
 /** The header of the first records must lie within this many characters. */
 const DETECTION_LENGTH = 8000;

@@ -34,9 +34,10 @@ function findUnstorableCode({ fuel, unit }: RefuelEntry): 'notFuel' | 'unsupport
 }
 
 function convertToCost(refuel: RefuelEntry): CostEntry {
-  const { line, date, amount, fuel = 'other', litres, unit, station } = refuel;
+  const { line, date, amount, fuel = 'other', litres, unit, odometer, station } = refuel;
   const quantity = `${Number(litres.toFixed(3))} ${QUANTITY_SYMBOLS[unit]}`;
-  const notes = joinDetails([FUEL_LABELS[fuel], quantity, station, refuel.notes]);
+  const reading = odometer > 0 && `${Math.round(odometer)} km`;
+  const notes = joinDetails([FUEL_LABELS[fuel], quantity, reading, station, refuel.notes]);
   return { kind: 'cost', category: 'other', line, date, amount, notes, fuel: undefined };
 }
 

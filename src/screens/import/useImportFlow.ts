@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ImportChoices } from '../../db/importRecords';
 import { type ImportFile, useSaveImport } from '../../hooks/csvImport';
 import { useShowError } from '../../hooks/dialogs';
@@ -31,10 +31,14 @@ export function useImportFlow(openedVehicleId: string | undefined): ImportFlow {
   const [step, setStep] = useState<ImportStep>({ name: 'intro' });
   const [choices, setChoices] = useState(initialChoices);
   const [percentage, setPercentage] = useState(0);
+  const isChoosingRef = useRef(false);
   const reportProgress = (fraction: number): void => setPercentage(Math.floor(fraction * 100));
   const saveImport = useSaveImport(reportProgress);
 
   async function chooseFile(): Promise<void> {
+    // The system picker rejects a second request, such as that of a double tap.
+    if (isChoosingRef.current) return;
+    isChoosingRef.current = true;
     try {
       const pickedFile = await files.pickFile();
       if (!pickedFile) return;
@@ -49,6 +53,8 @@ export function useImportFlow(openedVehicleId: string | undefined): ImportFlow {
     } catch (error) {
       const reason = error instanceof ImportRefusal ? error.reason : undefined;
       setStep({ name: 'refused', reason: reason ?? { code: 'unreadable' } });
+    } finally {
+      isChoosingRef.current = false;
     }
   }
 

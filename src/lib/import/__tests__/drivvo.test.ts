@@ -55,7 +55,7 @@ it('keeps the second fuel of a row as a cost', async () => {
   const { refuels, costs } = await readText(buildWideFile(29, [{ 7: 'LPG', 9: '700', 10: '28' }]));
 
   expect(refuels).toMatchObject([{ litres: 40, totalPrice: 2000 }]);
-  expect(costs).toMatchObject([{ amount: 700, notes: 'LPG · 28 L' }]);
+  expect(costs).toMatchObject([{ amount: 700, notes: 'LPG · 28 L · 20000 km' }]);
 });
 
 it('reads a service', async () => {

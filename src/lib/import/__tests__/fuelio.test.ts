@@ -44,6 +44,12 @@ it('reads the missed flag', async () => {
   expect(refuels[0].isPreviousRefuelMissing).toBe(true);
 });
 
+it('takes the fill code 2 as a partial refuel', async () => {
+  const { refuels } = await readText(`${FUELIO_LOG_HEADER}\n2025-03-04,100,40,2,80`);
+
+  expect(refuels[0].fullTank).toBe(false);
+});
+
 it('reads a converter’s padded markers and dotted dates', async () => {
   const text = FUELIO_FILE.replace(/"(## \w+)"/g, '$1,,,').replace(/2025-03-(\d\d)/g, '$1.03.2025');
 
@@ -56,7 +62,7 @@ it('keeps fuel for the second tank as a cost', async () => {
   const { refuels, costs, adjustments } = await readText(text);
 
   expect(refuels).toHaveLength(3);
-  expect(costs[0]).toMatchObject({ amount: 28, notes: 'LPG · 35 L' });
+  expect(costs[0]).toMatchObject({ amount: 28, notes: 'LPG · 35 L · 20200 km' });
   expect(adjustments).toEqual([{ code: 'otherTank', line: 9 }]);
 });
 

@@ -44,7 +44,7 @@ it.each([
   const log = await readText(addRow({ fuelCode }));
 
   expect(calculateTotals(log).litres).toBe(90);
-  expect(log.costs).toMatchObject([{ amount: 12.5, notes }]);
+  expect(log.costs).toMatchObject([{ amount: 12.5, notes: `${notes} · 19500 km` }]);
   expect(log.adjustments).toEqual([{ code, line: 5 }]);
 });
 

@@ -78,7 +78,8 @@ const LOG: TableLayout = {
     return [
       {
         kind: 'refuel',
-        fullTank: readFlag(row, 'fullTank'),
+        // The code 2 comes with an estimated tank level instead of a full tank.
+        fullTank: getCode(row, 'fullTank') !== 2 && readFlag(row, 'fullTank'),
         isPreviousRefuelMissing: readFlag(row, 'missed'),
         distanceUnit:
           findDistanceUnit(row.getHeader('odometer')) ??

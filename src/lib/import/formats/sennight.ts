@@ -1,9 +1,9 @@
 import { COLUMN_NAMES } from '../../export/columnNames';
 import { unescapeSpreadsheetText } from '../../export/csv';
-import { COST_CATEGORIES, FUEL_TYPES, type FuelType, TRIP_PURPOSES } from '../../vehicles/types';
+import { COST_CATEGORIES, TRIP_PURPOSES } from '../../vehicles/types';
 import { readFlag, readKeyword } from '../cells';
 import type { ImportFormat, TableLayout, TableRow } from '../format';
-import { findDistanceUnit, findQuantityUnit } from '../keywords';
+import { findDistanceUnit, findFuel, findQuantityUnit, type Fuel } from '../keywords';
 
 function selectColumns(...keys: (keyof typeof COLUMN_NAMES)[]): TableLayout['columns'] {
   return Object.fromEntries(keys.map((key) => [key, [COLUMN_NAMES[key]]]));
@@ -18,8 +18,9 @@ function readEnum<Value extends string>(
   return readKeyword(row, columnKey, Object.fromEntries(values.map((value) => [value, value])));
 }
 
-function readFuelType(row: TableRow): FuelType | undefined {
-  return row.getText('fuelType') ? readEnum(row, 'fuelType', FUEL_TYPES) : undefined;
+function readFuel(row: TableRow): Fuel | undefined {
+  const text = row.getText('fuelType');
+  return text ? (findFuel(text) ?? 'other') : undefined;
 }
 
 const COMMON_OPTIONAL_COLUMNS = selectColumns('vehicle', 'plate', 'fuelType', 'notes');
@@ -41,7 +42,7 @@ const REFUELS: TableLayout = {
       distanceUnit: findDistanceUnit(row.getHeader('odometer')),
       ...(row.getText('energy')
         ? { fuel: 'electric', quantityKey: 'energy' }
-        : { fuel: readFuelType(row), quantityUnit: findQuantityUnit(row.getHeader('quantity')) }),
+        : { fuel: readFuel(row), quantityUnit: findQuantityUnit(row.getHeader('quantity')) }),
     },
   ],
 };
@@ -54,7 +55,7 @@ const TRIPS: TableLayout = {
       kind: 'trip',
       purpose: readEnum(row, 'purpose', TRIP_PURPOSES),
       distanceUnit: findDistanceUnit(row.getHeader('odoStart')),
-      fuel: readFuelType(row),
+      fuel: readFuel(row),
     },
   ],
 };
@@ -64,7 +65,7 @@ const COSTS: TableLayout = {
   columns: selectColumns('date', 'vehicle', 'category', 'amount'),
   optionalColumns: COMMON_OPTIONAL_COLUMNS,
   describeRow: (row) => [
-    { kind: 'cost', category: readEnum(row, 'category', COST_CATEGORIES), fuel: readFuelType(row) },
+    { kind: 'cost', category: readEnum(row, 'category', COST_CATEGORIES), fuel: readFuel(row) },
   ],
 };
 

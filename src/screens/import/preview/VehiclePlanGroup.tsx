@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { SelectRow } from '../../../components/form/SelectRow';
+import type { IconName } from '../../../components/Icon';
 import { IconDisc } from '../../../components/IconDisc';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useFormatters } from '../../../hooks/locale';
+import { useIsNarrowWindow } from '../../../hooks/narrowWindow';
 import { useVehicleFormatters } from '../../../hooks/vehicles/formatters';
 import { toCalendarDate } from '../../../lib/dates/calendarDate';
 import type { VehiclePlan } from '../../../lib/import/plan';
@@ -17,6 +19,7 @@ export function VehiclePlanGroup({ plan, onChooseTarget }: Props): ReactNode {
   const { formatCount, formatDate } = useFormatters();
   const { formatAmount, formatConsumption, formatDistance, formatQuantity } =
     useVehicleFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
   const { vehicle, refuels, costs, trips } = plan.source;
   const totals = calculateTotals(plan.source);
   const [firstDay, lastDay] = [totals.firstDate, totals.lastDate].map((date) =>
@@ -30,6 +33,10 @@ export function VehiclePlanGroup({ plan, onChooseTarget }: Props): ReactNode {
       description: describeVehicle(target),
     })),
   ];
+
+  // On a narrow window the figures need the icon's width.
+  const renderIcon = (icon: IconName): ReactNode =>
+    !isNarrowWindow && <IconDisc icon={icon} color="car" />;
 
   return (
     <RowGroup
@@ -45,9 +52,7 @@ export function VehiclePlanGroup({ plan, onChooseTarget }: Props): ReactNode {
       />
       {refuels.length > 0 && (
         <ListRow
-          leading={
-            <IconDisc icon={vehicle.fuelType === 'electric' ? 'flash' : 'water'} color="car" />
-          }
+          leading={renderIcon(vehicle.fuelType === 'electric' ? 'flash' : 'water')}
           title={formatCount(refuels.length, 'refuel')}
           subtitle={formatQuantity(totals.litres, vehicle.fuelType)}
           value={formatAmount(totals.fuelPrice)}
@@ -60,14 +65,14 @@ export function VehiclePlanGroup({ plan, onChooseTarget }: Props): ReactNode {
       )}
       {costs.length > 0 && (
         <ListRow
-          leading={<IconDisc icon="receipt" color="car" />}
+          leading={renderIcon('receipt')}
           title={formatCount(costs.length, 'cost')}
           value={formatAmount(totals.costAmount)}
         />
       )}
       {trips.length > 0 && (
         <ListRow
-          leading={<IconDisc icon="navigate" color="car" />}
+          leading={renderIcon('navigate')}
           title={formatCount(trips.length, 'trip')}
           value={formatDistance(totals.tripDistanceKm)}
         />
