@@ -17,12 +17,15 @@ type Props = {
   firstDate: CalendarDate;
   /** Follows the title and is never truncated. */
   suffix?: string;
+  /** Prefers the item's `shortTitle`. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function AllDayChip({ item, firstDate, suffix, style }: Props): ReactNode {
+export function AllDayChip({ item, firstDate, suffix, isCompact, style }: Props): ReactNode {
   const tint = getTintColors(item.color, useTheme().colors.screen);
   const textStyle = { color: tint.text };
+  const { title, shortTitle = title } = item;
   return (
     <Touchable
       aria-label={item.accessibilityLabel}
@@ -37,7 +40,7 @@ export function AllDayChip({ item, firstDate, suffix, style }: Props): ReactNode
           </Text>
         ) : null}
         <Text variant="event" numberOfLines={1} isFixed style={[styles.title, textStyle]}>
-          {item.title}
+          {isCompact ? shortTitle : title}
         </Text>
         {suffix ? (
           <Text variant="event" weight="regular" isTabular isFixed style={textStyle}>

@@ -6,13 +6,15 @@ import { useSettings } from '../../hooks/settings';
 import { applyOpacity } from '../../lib/color';
 import { type CalendarDate, containsDate, listDates } from '../../lib/dates/calendarDate';
 import { getMonthGrid } from '../../lib/dates/monthGrid';
-import { getWeekNumber, getWeekRange } from '../../lib/dates/ranges';
+import { getWeekNumber } from '../../lib/dates/ranges';
 import { type ColorName, createThemedStyles, radius, sizes } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { DateDisc } from './DateDisc';
+import { WeekdayLabels } from './WeekdayLabels';
 
 const MAX_WEEK_COUNT = 6;
+const WEEK_NUMBER_WIDTH = 28;
 
 type Props = {
   month: CalendarDate;
@@ -35,21 +37,7 @@ export function DayPicker({ month, selectedDate, onSelect }: Props): ReactNode {
 
   return (
     <>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.weekNumber} />
-        {listDates(getWeekRange(month, weekStart)).map((date) => (
-          <Text
-            key={date}
-            variant="groupLabel"
-            color="secondary"
-            isCentered
-            isFixed
-            style={styles.weekday}
-          >
-            {formatDate(date, 'weekdayInitial')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayLabels month={month} style={styles.weekdays} />
       <View style={styles.weeks}>
         {grid.weeks.map((week) => (
           <View
@@ -94,7 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   weeks: { height: MAX_WEEK_COUNT * sizes.touchTarget, marginTop: 2 },
   row: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.md },
   selectedRow: { backgroundColor: applyOpacity(colors.accent, 0.12) },
-  weekNumber: { width: 28 },
-  weekday: { flex: 1 },
+  weekNumber: { width: WEEK_NUMBER_WIDTH },
+  weekdays: { paddingLeft: WEEK_NUMBER_WIDTH },
   day: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useBirthdaysInRange } from '../../hooks/birthdays';
 import { usePageEvents } from '../../hooks/events/pageEvents';
 import type { DateRange } from '../../lib/dates/calendarDate';
 import { createThemedStyles, radius } from '../../theme';
@@ -14,11 +15,12 @@ type Props = {
   style: StyleProp<ViewStyle>;
 };
 
-/** Offers to add an event while `range` has none. */
+/** Offers to add an event while `range` has neither an event nor a birthday. */
 export function EmptyPageNotice({ range, pageName, onAddEvent, style }: Props): ReactNode {
   const styles = useStyles();
   const { data: events } = usePageEvents(range);
-  if (events?.length !== 0) return null;
+  const birthdays = useBirthdaysInRange(range);
+  if (events?.length !== 0 || birthdays.length > 0) return null;
   return (
     <View style={[styles.backdrop, style]}>
       <Notice

@@ -12,7 +12,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useCalendarActions } from './useCalendarActions';
 
-const DOT_SIZE = 8;
+export const DOT_SIZE = 8;
 
 type Props = {
   event: VisibleEvent;

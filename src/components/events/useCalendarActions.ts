@@ -4,6 +4,8 @@ import { useRequireProduct } from '../../hooks/entitlements';
 import { useSettings } from '../../hooks/settings';
 import { toOccurrenceReference } from '../../lib/calendar/occurrences';
 import type { OccurrenceReference } from '../../lib/calendar/types';
+import { toContactReference } from '../../lib/contacts/references';
+import type { Contact } from '../../lib/contacts/types';
 import {
   type CalendarDate,
   containsDate,
@@ -16,6 +18,7 @@ import type { RootNavigation } from '../../navigation/types';
 import { useServices } from '../../services/services';
 
 type CalendarActions = {
+  openContact: (contact: Contact) => void;
   openEvent: (event: OccurrenceReference) => void;
   /** Opens the editor with a new event on `date`, or the upgrade sheet. */
   openNewEvent: (date: CalendarDate) => void;
@@ -30,6 +33,8 @@ export function useCalendarActions(): CalendarActions {
   const { clock } = useServices();
   return useMemo(
     () => ({
+      openContact: (contact) =>
+        navigation.navigate('Contact', { contact: toContactReference(contact) }),
       openEvent: (event) =>
         navigation.navigate('EventDetail', { occurrence: toOccurrenceReference(event) }),
       openNewEvent: (date) =>

@@ -25,6 +25,8 @@ type Props = {
   renderHeader: RenderPage;
   /** Stands at the left of the header, above the hour labels. */
   headerCaption: ReactNode;
+  /** Includes the hour labels. */
+  width: number;
   minHourHeight: number;
   /** The wall-clock time that the grid opens at. */
   initialMinute: number;
@@ -39,6 +41,7 @@ export function PagedHourGrid({
   getRange,
   renderHeader,
   headerCaption,
+  width,
   minHourHeight,
   initialMinute,
   onAddEvent,
@@ -47,7 +50,7 @@ export function PagedHourGrid({
   const { formatDateRange } = useFormatters();
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const range = getRange(index);
-  const geometry = useGridGeometry(countDaysBetween(range.start, range.end), minHourHeight);
+  const geometry = useGridGeometry(width, countDaysBetween(range.start, range.end), minHourHeight);
   const { scroll, scrollViewProps } = useGridScroll(initialMinute, geometry);
   const position = useSharedValue(index);
   const pagerProps = { index, position, width: geometry.dayCount * geometry.dayWidth };

@@ -1,18 +1,35 @@
+import type { BirthdayOccurrence } from '../birthdays/occurrences';
+import { getBirthdayKey } from '../calendar/birthdayLabels';
 import { indexEventsByDay } from '../calendar/eventsByDay';
+import { getOccurrenceKey } from '../calendar/occurrences';
 import type { VisibleEvent } from '../calendar/types';
+import { groupBy } from '../collections';
 import { type CalendarDate, containsDate, type DateRange } from '../dates/calendarDate';
 import type { MonthGrid } from '../dates/monthGrid';
 
 const MAX_DOT_COUNT = 4;
 
-export type DayMarkers = { eventCount: number; dotColors: string[] };
+/** A birthday with the colour of its dot. */
+export type VisibleBirthday = BirthdayOccurrence & { color: string };
+
+export type AgendaItem = VisibleEvent | VisibleBirthday;
+
+export type DayMarkers = { eventCount: number; birthdayCount: number; dotColors: string[] };
 
 type MonthSummary = {
   /** Has an entry for each day of the grid. */
   markersByDate: Map<CalendarDate, DayMarkers>;
-  /** Each event of the agenda range once, in the order of its first day in that range. */
-  agendaEvents: VisibleEvent[];
+  /** Each item of the agenda range once, in the order of its first day in that range. */
+  agendaItems: AgendaItem[];
 };
+
+export function isBirthday(item: AgendaItem): item is VisibleBirthday {
+  return 'person' in item;
+}
+
+export function getAgendaItemKey(item: AgendaItem): string {
+  return isBirthday(item) ? getBirthdayKey(item) : getOccurrenceKey(item);
+}
 
 /** Returns the days whose events are listed: from `today` on in the current month, otherwise all. */
 export function getAgendaRange(month: DateRange, today: CalendarDate): DateRange {
@@ -27,16 +44,23 @@ function selectDotColors(colors: string[]): string[] {
 
 export function summarizeMonth(
   events: readonly VisibleEvent[],
+  birthdays: readonly VisibleBirthday[],
   grid: MonthGrid,
   today: CalendarDate,
 ): MonthSummary {
   const agendaRange = getAgendaRange(grid.month, today);
   const markersByDate = new Map<CalendarDate, DayMarkers>();
-  const agendaEvents = new Set<VisibleEvent>();
+  const birthdaysByDate = groupBy(birthdays, ({ date }) => date);
+  const agendaItems = new Set<AgendaItem>();
   for (const [date, dayEvents] of indexEventsByDay(events, grid.range)) {
-    const dotColors = selectDotColors(dayEvents.map((event) => event.color));
-    markersByDate.set(date, { eventCount: dayEvents.length, dotColors });
-    if (containsDate(agendaRange, date)) dayEvents.forEach((event) => agendaEvents.add(event));
+    const dayBirthdays = birthdaysByDate.get(date) ?? [];
+    const dayItems = [...dayBirthdays, ...dayEvents];
+    markersByDate.set(date, {
+      eventCount: dayEvents.length,
+      birthdayCount: dayBirthdays.length,
+      dotColors: selectDotColors(dayItems.map(({ color }) => color)),
+    });
+    if (containsDate(agendaRange, date)) dayItems.forEach((item) => agendaItems.add(item));
   }
-  return { markersByDate, agendaEvents: [...agendaEvents] };
+  return { markersByDate, agendaItems: [...agendaItems] };
 }

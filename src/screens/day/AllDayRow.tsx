@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CHIP_HEIGHT } from '../../components/calendar/AllDayChip';
 import { DayChips } from '../../components/calendar/DayChips';
-import { useAllDayItems } from '../../components/calendar/useAllDayItems';
-import type { DateRange } from '../../lib/dates/calendarDate';
+import type { CalendarDate } from '../../lib/dates/calendarDate';
 import { spacing } from '../../theme';
+import { useDayItems } from './useDayItems';
 
 /** The half line shows that the row scrolls. */
 const MAX_VISIBLE_LINE_COUNT = 3.5;
 
-export function AllDayRow({ range }: { range: DateRange }): ReactNode {
-  const items = useAllDayItems(range);
+export function AllDayRow({ date }: { date: CalendarDate }): ReactNode {
+  const items = useDayItems(date);
   if (items.length === 0) return null;
   return (
     <ScrollView
@@ -19,7 +19,7 @@ export function AllDayRow({ range }: { range: DateRange }): ReactNode {
       scrollsToTop={false}
       style={styles.row}
     >
-      <DayChips date={range.start} items={items} />
+      <DayChips date={date} items={items} />
     </ScrollView>
   );
 }

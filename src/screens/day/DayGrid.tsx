@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAllDayItems } from '../../components/calendar/useAllDayItems';
 import { useCalendarActions } from '../../components/events/useCalendarActions';
 import { AllDayCaption } from '../../components/grid/AllDayCaption';
 import { PagedHourGrid } from '../../components/grid/PagedHourGrid';
@@ -12,6 +11,7 @@ import { getInitialMinute } from '../../lib/layout/initialScroll';
 import { useServices } from '../../services/services';
 import { spacing } from '../../theme';
 import { AllDayRow } from './AllDayRow';
+import { useDayItems } from './useDayItems';
 
 const MIN_HOUR_HEIGHT = 60;
 
@@ -20,17 +20,16 @@ function getRange(dayIndex: number): DateRange {
 }
 
 function renderHeader(dayIndex: number): ReactNode {
-  return <AllDayRow range={getRange(dayIndex)} />;
+  return <AllDayRow date={getDayAtIndex(dayIndex)} />;
 }
 
-type Props = { date: CalendarDate; onDateChange: (date: CalendarDate) => void };
+type Props = { date: CalendarDate; onDateChange: (date: CalendarDate) => void; width: number };
 
-export function DayGrid({ date, onDateChange }: Props): ReactNode {
+export function DayGrid({ date, onDateChange, width }: Props): ReactNode {
   const { clock } = useServices();
   const { openNewEvent } = useCalendarActions();
-  const range = getDayRange(date);
-  const { data: events = [] } = usePageEvents(range);
-  const hasAllDayItems = useAllDayItems(range).length > 0;
+  const { data: events = [] } = usePageEvents(getDayRange(date));
+  const hasAllDayItems = useDayItems(date).length > 0;
   return (
     <PagedHourGrid
       pageName="day"
@@ -45,6 +44,7 @@ export function DayGrid({ date, onDateChange }: Props): ReactNode {
           </View>
         )
       }
+      width={width}
       minHourHeight={MIN_HOUR_HEIGHT}
       initialMinute={getInitialMinute(date, events, clock.getNow())}
       onAddEvent={() => openNewEvent(date)}

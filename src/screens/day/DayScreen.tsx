@@ -1,10 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { CalendarGate } from '../../components/calendar/CalendarGate';
 import { JumpToDateSheet } from '../../components/calendar/JumpToDateSheet';
-import { PageEventsGate } from '../../components/calendar/PageEventsGate';
 import { Capsule } from '../../components/Capsule';
 import { useCalendarActions } from '../../components/events/useCalendarActions';
-import { GridSkeleton } from '../../components/grid/GridSkeleton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -15,13 +12,11 @@ import { useIsNarrowWindow } from '../../hooks/narrowWindow';
 import { useSettings } from '../../hooks/settings';
 import { useIsLowWindow } from '../../hooks/windowSize';
 import { type CalendarDate, getDateParts, parseCalendarDate } from '../../lib/dates/calendarDate';
-import { getDayRange, getWeekNumber, getWeekRange } from '../../lib/dates/ranges';
+import { getWeekNumber, getWeekRange } from '../../lib/dates/ranges';
 import { joinDetails } from '../../lib/text';
 import type { CalendarViewScreenProps } from '../../navigation/types';
-import { DayGrid } from './DayGrid';
+import { DayContent } from './DayContent';
 import { WeekStrip } from './WeekStrip';
-
-const SKELETON = <GridSkeleton dayCount={1} hasAxis />;
 
 export function DayScreen({ navigation, route }: CalendarViewScreenProps<'Day'>): ReactNode {
   const { formatDate } = useFormatters();
@@ -54,11 +49,7 @@ export function DayScreen({ navigation, route }: CalendarViewScreenProps<'Day'>)
         </Capsule>
       </ScreenHeader>
       <WeekStrip selectedDate={date} onSelect={selectDate} />
-      <CalendarGate skeleton={SKELETON}>
-        <PageEventsGate range={getDayRange(date)} skeleton={SKELETON}>
-          <DayGrid date={date} onDateChange={selectDate} />
-        </PageEventsGate>
-      </CalendarGate>
+      <DayContent date={date} onDateChange={selectDate} />
       <JumpToDateSheet
         isOpen={isJumpSheetOpen}
         onClose={() => setIsJumpSheetOpen(false)}

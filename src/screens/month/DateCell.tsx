@@ -35,6 +35,7 @@ export function DateCell({ date, isInMonth, markers }: Props): ReactNode {
     formatDate(date, 'longWeekdayDayMonth'),
     isToday && 'today',
     markers && formatCount(markers.eventCount, 'event'),
+    markers && markers.birthdayCount > 0 && formatCount(markers.birthdayCount, 'birthday'),
   ];
 
   function handleLongPress(): void {

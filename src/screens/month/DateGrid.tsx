@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WeekdayLabels } from '../../components/calendar/WeekdayLabels';
 import { useCalendarActions } from '../../components/events/useCalendarActions';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useFormatters } from '../../hooks/locale';
-import {
-  type CalendarDate,
-  containsDate,
-  DAYS_PER_WEEK,
-  listDates,
-} from '../../lib/dates/calendarDate';
+import { type CalendarDate, containsDate, listDates } from '../../lib/dates/calendarDate';
 import type { MonthGrid } from '../../lib/dates/monthGrid';
 import { getWeekNumber } from '../../lib/dates/ranges';
 import type { DayMarkers } from '../../lib/month/monthSummary';
@@ -26,28 +21,11 @@ type Props = {
 
 export function DateGrid({ grid, markersByDate }: Props): ReactNode {
   const styles = useStyles();
-  const { formatDate } = useFormatters();
   const { openWeek } = useCalendarActions();
-  const firstWeekDates = listDates(grid.range).slice(0, DAYS_PER_WEEK);
 
   return (
     <View style={styles.grid}>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.weekNumber} />
-        {firstWeekDates.map((date) => (
-          <Text
-            key={date}
-            variant="axis"
-            weight="semibold"
-            color="secondary"
-            isCentered
-            isFixed
-            style={styles.weekday}
-          >
-            {formatDate(date, 'weekdayShort')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayLabels month={grid.month.start} style={[styles.row, styles.weekdays]} />
       {grid.weeks.map((week) => (
         <View key={week.start} style={styles.row}>
           <Touchable
@@ -84,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.outline,
   },
-  weekday: { flex: 1, paddingBottom: spacing.sm, textTransform: 'uppercase' },
+  weekdays: { paddingLeft: sizes.touchTarget, paddingBottom: spacing.sm },
   weekNumber: { width: sizes.touchTarget, alignItems: 'center' },
   weekBadge: {
     width: 24,

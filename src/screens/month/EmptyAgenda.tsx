@@ -4,18 +4,18 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { useFormatters } from '../../hooks/locale';
 import type { CalendarDate } from '../../lib/dates/calendarDate';
 
-type Props = { agendaStart: CalendarDate; hasEarlierEvents: boolean };
+type Props = { agendaStart: CalendarDate; hasEarlierItems: boolean };
 
-export function EmptyAgenda({ agendaStart, hasEarlierEvents }: Props): ReactNode {
+export function EmptyAgenda({ agendaStart, hasEarlierItems }: Props): ReactNode {
   const { openNewEvent } = useCalendarActions();
   const monthName = useFormatters().formatDate(agendaStart, 'month');
   return (
     <EmptyState
       icon="calendar"
-      title={hasEarlierEvents ? `Nothing else in ${monthName}` : `No events in ${monthName}`}
+      title={hasEarlierItems ? `Nothing else in ${monthName}` : `No events in ${monthName}`}
       message="Touch and hold a date to plan something."
       action={{
-        label: hasEarlierEvents ? 'Add event' : 'Add first event',
+        label: hasEarlierItems ? 'Add event' : 'Add first event',
         onPress: () => openNewEvent(agendaStart),
       }}
     />

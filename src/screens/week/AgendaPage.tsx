@@ -19,13 +19,14 @@ export function AgendaPage({ week }: { week: DateRange }): ReactNode {
   const { data: events } = usePageEvents(week);
   const allDayItems = useAllDayItems(week);
   const { openNewEvent } = useCalendarActions();
-  const { scrollViewRef, onViewportLayout, onRowLayout } = useRevealRow();
+  const { scrollViewRef, onViewportLayout, onRowLayout, onTouchStart } = useRevealRow();
   const timedEventsByDay = indexEventsByDay(events?.filter(isHourGridEvent) ?? [], week);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       onLayout={onViewportLayout}
+      onTouchStart={onTouchStart}
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}
     >

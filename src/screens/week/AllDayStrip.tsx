@@ -47,6 +47,7 @@ export function AllDayStrip({ week, isExpanded, onExpand }: Props): ReactNode {
             key={item.key}
             item={item}
             firstDate={week.start}
+            isCompact
             style={[styles.bar, getCellStyle(startIndex, endIndex, rowIndex)]}
           />
         ))}

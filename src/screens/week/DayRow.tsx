@@ -15,6 +15,7 @@ import type { TimedEventTiming } from '../../lib/events/timing';
 import { useServices } from '../../services/services';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { DateButton } from './DateButton';
+import { DayTotals } from './DayTotals';
 import { EventLine } from './EventLine';
 
 type Props = {
@@ -91,6 +92,7 @@ export function DayRow({
           </Text>
         )}
       </View>
+      <DayTotals date={date} onLongPress={handleHold} />
     </Pressable>
   );
 }
@@ -110,10 +112,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxHeight: 140,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: 5,
+    paddingVertical: spacing.xs,
   },
   weekday: { letterSpacing: 0.5, textTransform: 'uppercase' },
-  entries: { flex: 1, justifyContent: 'center', paddingVertical: 5 },
+  entries: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
   placeholder: {
     width: '55%',
     height: 14,

@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useCalendarActions } from '../../components/events/useCalendarActions';
 import { PagedHourGrid } from '../../components/grid/PagedHourGrid';
+import { useContentWidth } from '../../hooks/contentWidth';
 import { useSelectedDate } from '../../hooks/selectedDate';
 import { getMinuteOfDay } from '../../lib/dates/calendarDate';
 import { MIN_BLOCK_HEIGHT } from '../../lib/layout/gridGeometry';
@@ -19,6 +20,7 @@ export function WeekGrid(): ReactNode {
   const { openNewEvent } = useCalendarActions();
   const { week, index, selectIndex, getWeek } = useWeekPaging();
   const selectedDate = useSelectedDate();
+  const width = useContentWidth();
   const [isStripExpanded, setIsStripExpanded] = useState(false);
 
   const renderHeader = useCallback(
@@ -52,6 +54,7 @@ export function WeekGrid(): ReactNode {
           onCollapse={() => setIsStripExpanded(false)}
         />
       }
+      width={width}
       minHourHeight={MIN_HOUR_HEIGHT}
       initialMinute={getMinuteOfDay(clock.getNow())}
       onAddEvent={() => openNewEvent(selectedDate)}

@@ -1,10 +1,11 @@
 import { type ReactNode, useEffectEvent, useLayoutEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CalendarGate } from '../../components/calendar/CalendarGate';
 import { PageEventsGate } from '../../components/calendar/PageEventsGate';
 import { GridSkeleton } from '../../components/grid/GridSkeleton';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/states/SkeletonList';
+import { TodoPanel } from '../../components/todos/TodoPanel';
 import { useToday } from '../../hooks/clock';
 import { useSelectDate, useSelectedWeek } from '../../hooks/selectedDate';
 import { DAYS_PER_WEEK, parseCalendarDate } from '../../lib/dates/calendarDate';
@@ -36,11 +37,16 @@ export function WeekScreen({ route: { params } }: WeekScreenProps): ReactNode {
   return (
     <Screen>
       <WeekHeader />
-      <CalendarGate skeleton={skeleton}>
-        <PageEventsGate range={week} skeleton={skeleton}>
-          {isLandscape ? <WeekGrid /> : <WeekAgenda />}
-        </PageEventsGate>
-      </CalendarGate>
+      <View style={styles.days}>
+        <CalendarGate skeleton={skeleton}>
+          <PageEventsGate range={week} skeleton={skeleton}>
+            {isLandscape ? <WeekGrid /> : <WeekAgenda />}
+          </PageEventsGate>
+        </CalendarGate>
+      </View>
+      {!isLandscape && <TodoPanel week={week} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ days: { flex: 1, overflow: 'hidden' } });

@@ -5,15 +5,20 @@ type RevealRow = {
   scrollViewRef: RefObject<ScrollView | null>;
   onViewportLayout: (event: LayoutChangeEvent) => void;
   onRowLayout: (event: LayoutChangeEvent) => void;
+  onTouchStart: () => void;
 };
 
-/** Scrolls once, after both first layouts, if the row ends below the viewport. */
+/**
+ * Scrolls to the row if it ends below the viewport. Birthdays and to-dos load after the first
+ * layout and change it, so each layout is checked until the user touches the page.
+ */
 export function useRevealRow(): RevealRow {
   const scrollViewRef = useRef<ScrollView>(null);
   const layoutsRef = useRef<{ viewport?: LayoutRectangle; row?: LayoutRectangle }>({});
+  const hasBeenTouchedRef = useRef(false);
 
   function recordLayout(name: 'viewport' | 'row', { nativeEvent }: LayoutChangeEvent): void {
-    if (layoutsRef.current[name]) return;
+    if (hasBeenTouchedRef.current) return;
     layoutsRef.current[name] = nativeEvent.layout;
     const { viewport, row } = layoutsRef.current;
     if (viewport && row && row.y + row.height > viewport.height) {
@@ -25,5 +30,8 @@ export function useRevealRow(): RevealRow {
     scrollViewRef,
     onViewportLayout: (event) => recordLayout('viewport', event),
     onRowLayout: (event) => recordLayout('row', event),
+    onTouchStart: () => {
+      hasBeenTouchedRef.current = true;
+    },
   };
 }

@@ -3,8 +3,8 @@ import { setTimeZone, TIME_ZONES } from '../../../../test/timeZone';
 import { getMonthGrid } from '../../dates/monthGrid';
 import { summarizeMonth } from '../monthSummary';
 
-function summarizeJune(events, today = '2026-06-10') {
-  return summarizeMonth(events, getMonthGrid('2026-06-01', 'mon'), today);
+function summarizeJune(events, { today = '2026-06-10', birthdays = [] } = {}) {
+  return summarizeMonth(events, birthdays, getMonthGrid('2026-06-01', 'mon'), today);
 }
 
 function listMarkedDates({ markersByDate }) {
@@ -35,6 +35,7 @@ describe('dots', () => {
 
     expect(summarizeJune(events).markersByDate.get('2026-06-12')).toEqual({
       eventCount: 5,
+      birthdayCount: 0,
       dotColors: ['blue', 'green', 'blue', 'blue'],
     });
   });
@@ -45,24 +46,49 @@ describe('agenda', () => {
   const todayEvent = buildVisibleEvent('Dentist', '2026-06-10T08:00', '2026-06-10T09:00');
 
   it('starts today in the current month', () => {
-    expect(summarizeJune([pastEvent, todayEvent]).agendaEvents).toEqual([todayEvent]);
+    expect(summarizeJune([pastEvent, todayEvent]).agendaItems).toEqual([todayEvent]);
   });
 
   it('lists all of another month in order of time', () => {
-    const summary = summarizeJune([todayEvent, pastEvent], '2026-08-01');
+    const summary = summarizeJune([todayEvent, pastEvent], { today: '2026-08-01' });
 
-    expect(summary.agendaEvents).toEqual([pastEvent, todayEvent]);
+    expect(summary.agendaItems).toEqual([pastEvent, todayEvent]);
   });
 
   it('lists a multi-day event that is in progress once', () => {
     const event = buildVisibleEvent('Fair', '2026-06-05', '2026-06-21');
 
-    expect(summarizeJune([event]).agendaEvents).toEqual([event]);
+    expect(summarizeJune([event]).agendaItems).toEqual([event]);
   });
 
   it('excludes the grid’s days of the next month', () => {
     const event = buildVisibleEvent('Holiday', '2026-07-01', '2026-07-02');
 
-    expect(summarizeJune([event]).agendaEvents).toEqual([]);
+    expect(summarizeJune([event]).agendaItems).toEqual([]);
+  });
+});
+
+describe('birthdays', () => {
+  const birthday = { person: { id: 'maya' }, date: '2026-06-12', age: 34, color: 'pink' };
+  const event = buildVisibleEvent('Fair', '2026-06-12', '2026-06-13', { color: 'blue' });
+
+  it('gives a birthday the first dot of its day', () => {
+    const { markersByDate } = summarizeJune([event], { birthdays: [birthday] });
+
+    expect(markersByDate.get('2026-06-12').dotColors).toEqual(['pink', 'blue']);
+  });
+
+  it('lists a birthday after earlier days and before the events of its own', () => {
+    const earlierEvent = buildVisibleEvent('Survey', '2026-06-11', '2026-06-12');
+
+    const { agendaItems } = summarizeJune([event, earlierEvent], { birthdays: [birthday] });
+
+    expect(agendaItems).toEqual([earlierEvent, birthday, event]);
+  });
+
+  it('does not list a past birthday of the current month', () => {
+    const { agendaItems } = summarizeJune([], { birthdays: [birthday], today: '2026-06-13' });
+
+    expect(agendaItems).toEqual([]);
   });
 });
