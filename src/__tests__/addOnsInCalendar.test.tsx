@@ -53,11 +53,11 @@ describe('combinations of add-ons', () => {
 
 it('draws the week’s events while contacts, to-dos and logs are still loading', async () => {
   await renderOrganizer({
-    beforeRender: (services) => {
-      const { executeSql } = services;
+    beforeRender: async (services) => {
+      const executeSql = await services.openSqlExecutor();
       const pendingRead = new Promise(() => undefined);
       services.contacts.listContacts = () => pendingRead;
-      services.executeSql = (statement, parameters) =>
+      services.openSqlExecutor = async () => (statement, parameters) =>
         statement.startsWith('select') ? pendingRead : executeSql(statement, parameters);
     },
   });

@@ -1,11 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { flushUpdates, pressButton } from '../../../../test/actions';
 import { buildAllDayEvent, buildTimedEvent } from '../../../../test/builders/events';
 import { fireSwipe, swipePager } from '../../../../test/pager';
 import { renderApp } from '../../../../test/renderApp';
 import { setTimeZone } from '../../../../test/timeZone';
 import { EVENT_LISTS_KEY } from '../../../hooks/events/eventQueries';
+import { CAR_LOG_KEY } from '../../../hooks/vehicles/carLog';
 
 const CURRENT_WEEK = 'Week 24 · 8–14 Jun';
 const DENTIST = buildTimedEvent('Dentist', '2026-06-12T09:00', { notes: 'Bring the X-rays' });
@@ -259,7 +260,7 @@ describe('paging', () => {
   });
 
   it('bounds the mounted pages and the cached weeks after 200 swipes', async () => {
-    await renderApp({ ownedProductIds: [] });
+    await renderApp({ ownedProductIds: ['carManager'] });
     const pager = screen.getByTestId('week-pager');
 
     for (let swipeCount = 0; swipeCount < 200; swipeCount += 1)
@@ -271,6 +272,9 @@ describe('paging', () => {
     expect(screen.getAllByTestId(/^day-row/, { includeHiddenElements: true })).toHaveLength(21);
     expect(queryClient.getQueriesData({ queryKey: EVENT_LISTS_KEY }).length).toBeLessThanOrEqual(
       11,
+    );
+    await waitFor(() =>
+      expect(queryClient.getQueriesData({ queryKey: CAR_LOG_KEY })).toHaveLength(3),
     );
   });
 });
