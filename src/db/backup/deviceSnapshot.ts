@@ -4,7 +4,7 @@ import type { Services } from '../../services/services';
 import type { Reminder } from '../../services/todos';
 
 /** The device records whose ids the app stores. A list is empty without its permission. */
-export type DeviceSnapshot = {
+type DeviceSnapshot = {
   eventCalendars: DeviceCalendar[];
   reminderLists: DeviceCalendar[];
   reminders: Reminder[];
