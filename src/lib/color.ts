@@ -7,7 +7,7 @@ const TINT_OPACITY = 0.2;
 const MINIMUM_TEXT_CONTRAST = 5.5;
 const LIGHTNESS_STEP = 0.03;
 
-export type TintColors = { fill: string; text: string };
+type TintColors = { fill: string; text: string };
 
 const tintCache = new Map<string, TintColors>();
 
