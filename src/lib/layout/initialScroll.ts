@@ -11,7 +11,9 @@ import { getMinuteOffset, type GridGeometry } from './gridGeometry';
 
 const EMPTY_DAY_MINUTE = 10 * MINUTES_PER_HOUR;
 const MAX_HOURS_ABOVE = 2;
-const MAX_WINDOW_FRACTION_ABOVE = 0.22;
+
+/** On a small phone, Day's log leaves the hours less than a third of the window. */
+const MAX_WINDOW_FRACTION_ABOVE = 0.15;
 
 /** Returns the time that the grid of `date` opens at: `now` on today, otherwise the first start. */
 export function getInitialMinute(
