@@ -27,7 +27,7 @@ const importZones = [
   },
 ];
 
-const LARGE_PACKAGE_ROOTS = ['date-fns', '@expo/vector-icons'].map((name) => ({
+const LARGE_PACKAGE_ROOTS = ['date-fns', '@expo/vector-icons', 'zod'].map((name) => ({
   name,
   message: 'Import by subpath: Metro bundles everything that the package root exports.',
 }));

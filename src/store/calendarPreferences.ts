@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 export const calendarPreferencesSchema = z.object({
   /** Hidden ids are stored, not visible ones, so that a new device calendar is visible. */

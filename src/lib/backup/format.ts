@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { toCalendarDate } from '../dates/calendarDate';
 import { calculateChecksum } from './checksum';
 import { instantSchema, recordsSchema, reminderExtrasSchema } from './records';
@@ -12,7 +12,7 @@ export const backupSchema = z.object({
   createdAt: instantSchema,
   /** `parseSettings` validates the values, so a new setting needs no new format version. */
   settings: z.record(z.string(), z.unknown()),
-  mileageRatePerKm: z.number().nonnegative().nullable(),
+  mileageRatePerKm: z.number().finite().nonnegative().nullable(),
   calendarPreferences: z.object({
     hiddenCalendarIds: z.array(z.string()),
     defaultEventCalendarId: z.string().nullable(),

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { calculateChecksum } from './checksum';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, backupSchema } from './format';
 import { type BackupRecords, COLLECTION_NAMES, type CollectionName } from './records';
@@ -28,8 +28,8 @@ export type BackupProblem = FileProblem | RecordProblem;
 
 export type ParseResult = { backup: Backup } | { problem: BackupProblem };
 
-const envelopeSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
-const versionSchema = z.int().positive();
+const envelopeSchema = z.object({ format: z.literal(BACKUP_FORMAT) }).passthrough();
+const versionSchema = z.number().int().positive();
 
 /** Returns undefined if `text` is not JSON. */
 function parseJson(text: string): unknown {

@@ -1,5 +1,5 @@
 // These schemas match the database's constraints. A stricter one would reject a genuine backup.
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { CALL_DIRECTIONS, type CallEntry } from '../calls/types';
 import { type CalendarDate, parseCalendarDate } from '../dates/calendarDate';
 import { MAX_TODO_TITLE_LENGTH, type Todo, TODO_PRIORITIES } from '../todos/types';
@@ -19,14 +19,14 @@ const MAX_TIME_VALUE = 8.64e15;
 
 export const instantSchema = z.number().min(-MAX_TIME_VALUE).max(MAX_TIME_VALUE);
 const nullableTextSchema = z.string().nullable();
-const nonNegativeSchema = z.number().nonnegative();
+const nonNegativeSchema = z.number().finite().nonnegative();
 
 const calendarDateSchema = z.custom<CalendarDate>(
   (value) => typeof value === 'string' && parseCalendarDate(value) !== null,
 );
 
 /** Counts code points, as SQLite's `length` does. */
-function createNameSchema(maxLength: number): z.ZodString {
+function createNameSchema(maxLength: number): z.ZodType<string> {
   return z.string().refine((name) => name !== '' && [...name].length <= maxLength);
 }
 
@@ -66,7 +66,7 @@ const callSchema: z.ZodType<CallEntry> = z.object({
   number: nullableTextSchema,
   direction: z.enum(CALL_DIRECTIONS),
   at: instantSchema,
-  durationMin: z.int().nonnegative(),
+  durationMin: z.number().int().nonnegative(),
   notes: nullableTextSchema,
   createdAt: instantSchema,
 });
@@ -101,7 +101,7 @@ const tripSchema: z.ZodType<Trip> = z
 const refuelSchema: z.ZodType<Refuel> = z.object({
   ...vehicleRecordShape,
   odometer: nonNegativeSchema,
-  litres: z.number().positive(),
+  litres: z.number().finite().positive(),
   totalPrice: nonNegativeSchema,
   fullTank: z.boolean(),
   station: nullableTextSchema,

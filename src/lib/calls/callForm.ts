@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { MINUTES_PER_DAY } from '../dates/calendarDate';
 import { parseNumber } from '../locale/parseNumber';
 import type { Region } from '../locale/region';
@@ -50,7 +50,7 @@ function parseMinutes({ direction, minutes }: CallFormValues, region: Region): n
 export function createCallSchema(
   region: Region,
   messages: Record<CallErrorCode, string>,
-): z.ZodType<CallDraft, CallFormValues> {
+): z.ZodType<CallDraft, z.ZodTypeDef, CallFormValues> {
   return callFormSchema.transform((values, context) => {
     function addError(field: keyof CallFormValues, errorCode: CallErrorCode): void {
       context.addIssue({ code: 'custom', path: [field], message: messages[errorCode] });

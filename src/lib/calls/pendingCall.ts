@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { type Instant, MILLISECONDS_PER_MINUTE } from '../dates/calendarDate';
 import type { CallDraft } from './types';
 

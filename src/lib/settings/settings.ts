@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { WEEK_STARTS } from '../dates/ranges';
 import type { Region } from '../locale/region';
 
@@ -6,12 +6,12 @@ export const MAX_BIRTHDAY_LEAD_DAYS = 30;
 
 const settingsSchema = z.object({
   weekStart: z.enum(WEEK_STARTS),
-  hourFrom: z.int().min(0).max(23),
-  hourTo: z.int().min(1).max(24),
+  hourFrom: z.number().int().min(0).max(23),
+  hourTo: z.number().int().min(1).max(24),
   unit: z.enum(['km', 'mi']),
   volumeUnit: z.enum(['litres', 'usGallons']),
   currency: z.string().regex(/^[A-Z]{3}$/),
-  birthdayLeadDays: z.int().min(0).max(MAX_BIRTHDAY_LEAD_DAYS),
+  birthdayLeadDays: z.number().int().min(0).max(MAX_BIRTHDAY_LEAD_DAYS),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { useRegion } from '../../hooks/locale';
 import { useSavedRatePerKm, useSaveRatePerKm } from '../../hooks/mileageReport';
 import { useVehicleFormatters } from '../../hooks/vehicles/formatters';
@@ -22,12 +22,15 @@ const ERROR_MESSAGES = {
   tooLarge: 'That rate is too large.',
 };
 
-function createRateSchema(field: NumberField): z.ZodType<ParsedRateValues, RateValues> {
+function createRateSchema(
+  field: NumberField,
+): z.ZodType<ParsedRateValues, z.ZodTypeDef, RateValues> {
   return z.object({
     rate: z.string().transform((text, context) => {
       const result = field.parseText(text);
       if (typeof result === 'number') return result;
-      if (result !== 'missing') context.addIssue(ERROR_MESSAGES[result]);
+      if (result !== 'missing')
+        context.addIssue({ code: 'custom', message: ERROR_MESSAGES[result] });
       return null;
     }),
   });

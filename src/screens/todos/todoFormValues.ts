@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { ContactReference } from '../../lib/contacts/types';
 import { trimToNull } from '../../lib/text';
 import { getTodoContact } from '../../lib/todos/contact';

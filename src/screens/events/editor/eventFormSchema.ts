@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {
   type EventFormError,
   type EventFormValues,
@@ -26,7 +26,7 @@ const ISSUES: Record<EventFormError, { path: string[]; message: string }> = {
 /** `savedValues` is null for a new event. */
 export function createEventFormSchema(
   savedValues: EventFormValues | null,
-): z.ZodType<EventFormValues, EventFormValues> {
+): z.ZodType<EventFormValues, z.ZodTypeDef, EventFormValues> {
   return z.custom<EventFormValues>().superRefine((values, context) => {
     for (const error of validateEventForm(savedValues, values)) {
       context.addIssue({ code: 'custom', ...ISSUES[error] });

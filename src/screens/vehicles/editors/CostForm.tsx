@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { SelectRow } from '../../../components/form/SelectRow';
 import { TextField } from '../../../components/form/TextField';

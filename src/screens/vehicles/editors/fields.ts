@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { useRegion } from '../../../hooks/locale';
 import { useVehicleFormatters } from '../../../hooks/vehicles/formatters';
 import { trimToNull } from '../../../lib/text';
@@ -30,7 +30,7 @@ type NumberOptions = {
 export function createNumberSchema(
   field: NumberField,
   { missingMessage, originalValue }: NumberOptions,
-): z.ZodType<number, string> {
+): z.ZodType<number, z.ZodTypeDef, string> {
   const messages: Record<NumberFieldError, string> = {
     missing: missingMessage,
     notANumber: 'Enter a number of 0 or more.',
@@ -39,7 +39,7 @@ export function createNumberSchema(
   return z.string().transform((text, context) => {
     const result = field.parseText(text, originalValue);
     if (typeof result === 'number') return result;
-    context.addIssue({ code: 'custom', message: messages[result] });
+    context.addIssue({ code: 'custom', message: messages[result], fatal: true });
     return z.NEVER;
   });
 }

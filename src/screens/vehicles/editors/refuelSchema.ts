@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { NumberField } from '../../../lib/vehicles/numberFields';
 import type { Refuel } from '../../../lib/vehicles/types';
 import { createNumberSchema, optionalTextSchema, recordSchema, type RecordValues } from './fields';
@@ -19,7 +19,7 @@ export type RefuelNumberFields = Record<'odometer' | 'litres' | 'totalPrice', Nu
 export function createRefuelSchema(
   fields: RefuelNumberFields,
   original: Refuel | null,
-): z.ZodType<RefuelDraft, RefuelValues> {
+): z.ZodType<RefuelDraft, z.ZodTypeDef, RefuelValues> {
   return recordSchema.extend({
     odometer: createNumberSchema(fields.odometer, {
       missingMessage: 'Enter the odometer reading.',

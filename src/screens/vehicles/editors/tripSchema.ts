@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { useVehicleFormatters } from '../../../hooks/vehicles/formatters';
 import { getTripDistance, type TripDraft } from '../../../lib/vehicles/trips';
 import { TRIP_PURPOSES, type TripPurpose } from '../../../lib/vehicles/types';
@@ -12,7 +12,9 @@ export type TripValues = RecordValues & {
   purpose: TripPurpose;
 };
 
-export function useTripSchema(original: Partial<TripDraft>): z.ZodType<TripDraft, TripValues> {
+export function useTripSchema(
+  original: Partial<TripDraft>,
+): z.ZodType<TripDraft, z.ZodTypeDef, TripValues> {
   const odometerField = useOdometerField();
   const { formatDistance } = useVehicleFormatters();
   return recordSchema

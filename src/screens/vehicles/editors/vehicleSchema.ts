@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { NumberField } from '../../../lib/vehicles/numberFields';
 import { FUEL_TYPES, MAX_VEHICLE_NAME_LENGTH, type Vehicle } from '../../../lib/vehicles/types';
 import { createNumberSchema, optionalTextSchema } from './fields';
@@ -11,7 +11,7 @@ type VehicleValues = Pick<Vehicle, 'name' | 'fuelType' | 'archived'> & {
 export function createVehicleSchema(
   odometerField: NumberField,
   original: Vehicle | null,
-): z.ZodType<Omit<Vehicle, 'id'>, VehicleValues> {
+): z.ZodType<Omit<Vehicle, 'id'>, z.ZodTypeDef, VehicleValues> {
   return z.object({
     name: z
       .string()
