@@ -31,7 +31,6 @@ import { useIsOwned } from './entitlements';
 import { DATABASE_QUERY_KEY } from './queryClient';
 
 const CALL_LISTS_KEY = [DATABASE_QUERY_KEY, 'calls', 'list'];
-const NO_CALLS: CallEntry[] = [];
 
 type CallSearchResult = { searchText: string; calls: CallEntry[] };
 
@@ -61,16 +60,16 @@ export function useCalls(searchText: string): UseInfiniteQueryResult<CallSearchR
   });
 }
 
-/** Returns the calls in `range`, oldest first; empty while loading or without the add-on. */
-export function useCallsInRange(range: DateRange): CallEntry[] {
+/** Returns the calls in `range`, oldest first; none without the add-on. */
+export function useCallsInRange(range: DateRange): UseQueryResult<CallEntry[]> {
   const { orm } = useDatabase();
   const isOwned = useIsOwned('callLog');
-  const { data: calls } = useQuery({
-    queryKey: [...CALL_LISTS_KEY, 'range', range],
-    queryFn: () => listCallsInRange(orm, range),
-    enabled: isOwned,
+  return useQuery({
+    queryKey: [...CALL_LISTS_KEY, 'range', range, isOwned],
+    queryFn: async () => (isOwned ? listCallsInRange(orm, range) : []),
+    // An unused range is dropped at once, so that paging through weeks does not grow the cache.
+    gcTime: 0,
   });
-  return isOwned && calls?.length ? calls : NO_CALLS;
 }
 
 /** Returns the calls with `contact`, newest first; none without the add-on. */

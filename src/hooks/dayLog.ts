@@ -25,7 +25,7 @@ type DayLogQuery = {
 /** A total is 0 while its records load, if they fail to load, and without their add-on. */
 export function useLogTotals(date: CalendarDate): LogTotals {
   const week = getWeekRange(date, useSettings().weekStart);
-  const calls = useCallsInRange(week);
+  const { data: calls = [] } = useCallsInRange(week);
   const { data: trips = [] } = useTripsInRange(week);
   return calculateLogTotals({ calls, trips }, date);
 }
@@ -33,13 +33,13 @@ export function useLogTotals(date: CalendarDate): LogTotals {
 /** Returns the calls, trips, refuels and costs of `date`, for the add-ons that are owned. */
 export function useDayLog(date: CalendarDate): DayLogQuery {
   const week = getWeekRange(date, useSettings().weekStart);
-  const calls = useCallsInRange(week);
+  const callsQuery = useCallsInRange(week);
   const tripsQuery = useTripsInRange(week);
   const refuelsQuery = useRefuelsInRange(week);
   const costsQuery = useCostsInRange(week);
-  const queries = [tripsQuery, refuelsQuery, costsQuery];
+  const queries = [callsQuery, tripsQuery, refuelsQuery, costsQuery];
   const records = {
-    calls,
+    calls: callsQuery.data ?? [],
     trips: tripsQuery.data ?? [],
     refuels: refuelsQuery.data ?? [],
     costs: costsQuery.data ?? [],

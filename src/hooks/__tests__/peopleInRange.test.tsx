@@ -51,9 +51,13 @@ async function renderForWeek(useRecords, overrides = {}) {
   return { ...view, services };
 }
 
+function useLoadedCalls(range) {
+  return useCallsInRange(range).data;
+}
+
 describe.each([
   ['useBirthdaysInRange', useBirthdaysInRange, { date: '2026-06-10', age: 34 }],
-  ['useCallsInRange', useCallsInRange, SCENARIO.calls[0]],
+  ['useCallsInRange', useLoadedCalls, SCENARIO.calls[0]],
 ])('%s', (_name, useRecords, expectedRecord) => {
   it('returns the records of the range', async () => {
     const { result } = await renderForWeek(useRecords);

@@ -85,6 +85,7 @@ describe('a day without entries', () => {
 describe.each([
   ['contacts', { isContactsReadFailing: true }, 'birthdays', 'Maya turns 34'],
   ['to-dos', { failingSqlPattern: 'from "todos"' }, 'to-dos', 'Send quote'],
+  ['calls', { failingSqlPattern: 'from "calls"' }, 'logs', 'Jonas Weber'],
   ['trips', { failingSqlPattern: 'from "trips"' }, 'logs', 'Home → Mill Lane'],
 ])('a failed read of %s', (_name, failure, sourceName, expectedText) => {
   it('is reported above the events', async () => {

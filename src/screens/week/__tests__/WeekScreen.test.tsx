@@ -6,7 +6,7 @@ import { fireSwipe, swipePager } from '../../../../test/pager';
 import { renderApp } from '../../../../test/renderApp';
 import { setTimeZone } from '../../../../test/timeZone';
 import { EVENT_LISTS_KEY } from '../../../hooks/events/eventQueries';
-import { CAR_LOG_KEY } from '../../../hooks/vehicles/carLog';
+import { DATABASE_QUERY_KEY } from '../../../hooks/queryClient';
 
 const CURRENT_WEEK = 'Week 24 · 8–14 Jun';
 const DENTIST = buildTimedEvent('Dentist', '2026-06-12T09:00', { notes: 'Bring the X-rays' });
@@ -260,7 +260,7 @@ describe('paging', () => {
   });
 
   it('bounds the mounted pages and the cached weeks after 200 swipes', async () => {
-    await renderApp({ ownedProductIds: ['carManager'] });
+    await renderApp({ ownedProductIds: ['callLog', 'carManager'] });
     const pager = screen.getByTestId('week-pager');
 
     for (let swipeCount = 0; swipeCount < 200; swipeCount += 1)
@@ -274,7 +274,7 @@ describe('paging', () => {
       11,
     );
     await waitFor(() =>
-      expect(queryClient.getQueriesData({ queryKey: CAR_LOG_KEY })).toHaveLength(3),
+      expect(queryClient.getQueriesData({ queryKey: [DATABASE_QUERY_KEY] })).toHaveLength(6),
     );
   });
 });
