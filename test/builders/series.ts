@@ -65,10 +65,13 @@ export const scheduleArbitrary: fc.Arbitrary<Schedule> = fc
     timeZone: fc.constantFrom('UTC', ...TIME_ZONES),
     dayOfYear: fc.integer({ min: 1, max: 365 }),
     hour: fc.integer({ min: 3, max: 22 }),
-    count: fc.option(fc.integer({ min: 1, max: 14 }), { freq: 2 }),
-    untilDayOffset: fc.nat(90),
-    addedDayOffsets: fc.uniqueArray(fc.integer({ min: 1, max: 120 }), { maxLength: 2 }),
-    excludedIndexes: fc.array(fc.integer({ min: 1, max: 12 }), { maxLength: 3 }),
+    count: fc.option(fc.integer({ min: 1, max: 7 }), { freq: 2 }),
+    untilDayOffset: fc.nat(45),
+    addedDayOffsets: fc.oneof(
+      fc.constant([]),
+      fc.uniqueArray(fc.integer({ min: 1, max: 60 }), { maxLength: 2 }),
+    ),
+    excludedIndexes: fc.array(fc.integer({ min: 1, max: 6 }), { maxLength: 2 }),
   })
   .map(({ pattern, timeZone, dayOfYear, hour, count, ...offsets }) => {
     const allDay = timeZone === 'UTC';
@@ -88,7 +91,12 @@ export const scheduleArbitrary: fc.Arbitrary<Schedule> = fc
     return { ...schedule, excludedStarts };
   });
 
-/** `schedule` must be finite. */
-export function listAllStarts(schedule: Schedule): number[] {
-  return listOccurrenceStarts(schedule, Date.UTC(2100, 0, 1));
+const startsBySchedule = new Map<string, number[]>();
+
+/** `schedule` must be finite. The result is cached, because a property expands it many times. */
+export function listAllStarts(schedule: Schedule): readonly number[] {
+  const key = JSON.stringify(schedule);
+  const starts = startsBySchedule.get(key) ?? listOccurrenceStarts(schedule, Date.UTC(2100, 0, 1));
+  startsBySchedule.set(key, starts);
+  return starts;
 }

@@ -1,4 +1,5 @@
 import {
+  DAYS_PER_WEEK,
   type Instant,
   MILLISECONDS_PER_MINUTE,
   MINUTES_PER_DAY,
@@ -15,7 +16,10 @@ export const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 export const LOCAL_TIME_ZONE = 'local';
 
 const FIXED_OFFSET_TIME_ZONE = /^GMT([+-])(\d{1,2}):?(\d{2})?$/;
+const MILLISECONDS_PER_WEEK = DAYS_PER_WEEK * MILLISECONDS_PER_DAY;
+
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const weekStartOffsets = new Map<string, number>();
 
 function createFormatter(timeZone: string): Intl.DateTimeFormat {
   try {
@@ -36,6 +40,29 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat {
   }
 }
 
+function readUtcOffset(instant: Instant, timeZone: string): number {
+  const formatter = formattersByTimeZone.get(timeZone) ?? createFormatter(timeZone);
+  formattersByTimeZone.set(timeZone, formatter);
+  const text = formatter.format(instant);
+  const [month, day, year, hour, minute, second] = text.match(/\d+/g)?.map(Number) ?? [];
+  if (month === undefined || year === undefined || hour === undefined) {
+    throw new Error(`Unexpected date format "${text}" for timeZone "${timeZone}"`);
+  }
+  // Hermes formats midnight as hour 24, and the clock setting of iOS can override `hour12`.
+  const hourOfDay = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour % 24;
+  const wallTime = Date.UTC(year, month - 1, day, hourOfDay, minute, second);
+  return wallTime - new Date(instant).setUTCMilliseconds(0);
+}
+
+/** `weekIndex` counts from 1 January 1970. */
+function getWeekStartOffset(weekIndex: number, timeZone: string): number {
+  const key = `${timeZone} ${weekIndex}`;
+  const offset =
+    weekStartOffsets.get(key) ?? readUtcOffset(weekIndex * MILLISECONDS_PER_WEEK, timeZone);
+  weekStartOffsets.set(key, offset);
+  return offset;
+}
+
 /** Returns the milliseconds by which `timeZone` is ahead of UTC at `instant`. */
 function getUtcOffset(instant: Instant, timeZone: string): number {
   if (timeZone === 'UTC') return 0;
@@ -48,16 +75,11 @@ function getUtcOffset(instant: Instant, timeZone: string): number {
     return sign === '-' ? -offset : offset;
   }
 
-  const formatter = formattersByTimeZone.get(timeZone) ?? createFormatter(timeZone);
-  formattersByTimeZone.set(timeZone, formatter);
-  const text = formatter.format(instant);
-  const [month, day, year, hour, minute, second] = text.match(/\d+/g)?.map(Number) ?? [];
-  if (month === undefined || year === undefined || hour === undefined) {
-    throw new Error(`Unexpected date format "${text}" for timeZone "${timeZone}"`);
-  }
-  // Some engines format midnight as hour 24.
-  const wallTime = Date.UTC(year, month - 1, day, hour % 24, minute, second);
-  return wallTime - new Date(instant).setUTCMilliseconds(0);
+  // Formatting is slow, so it is repeated only within a week that has a transition.
+  const weekIndex = Math.floor(instant / MILLISECONDS_PER_WEEK);
+  const weekStartOffset = getWeekStartOffset(weekIndex, timeZone);
+  const hasTransition = weekStartOffset !== getWeekStartOffset(weekIndex + 1, timeZone);
+  return hasTransition ? readUtcOffset(instant, timeZone) : weekStartOffset;
 }
 
 export function toWallTime(instant: Instant, timeZone: string): WallTime {

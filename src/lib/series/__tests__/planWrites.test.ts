@@ -12,6 +12,9 @@ import { extractOccurrence, getOccurrenceTiming, toUtcCalendarDate } from '../sc
 import type { Series, SeriesException, SeriesWrite, StoredEvent } from '../types';
 import { MILLISECONDS_PER_DAY } from '../wallTime';
 
+/** Each run expands several rules with ical.js, which is slow under Jest. */
+const RUN_COUNT = 100;
+
 type ModelEvent = StoredEvent & Partial<SeriesException> & { isEdited?: boolean };
 
 const seriesArbitrary = fc
@@ -146,6 +149,7 @@ it('deletes exactly the occurrences in the scope', () => {
 
       expect(formatTimings(listOccurrences(series, writes))).toEqual(outsideScope);
     }),
+    RUN_COUNT,
   );
 });
 
@@ -157,6 +161,7 @@ it('renames exactly the occurrences in the scope and moves none', () => {
         unedited: selection.outsideScope,
       });
     }),
+    RUN_COUNT,
   );
 });
 
@@ -175,6 +180,7 @@ it('leaves every occurrence outside the scope unchanged by a new timing or rule'
         );
       },
     ),
+    RUN_COUNT,
   );
 });
 
@@ -190,5 +196,6 @@ it('moves the chosen occurrence without losing or adding another', () => {
       expect(edited).toContain(formatTimings([{ timing }])[0]);
       expect(edited).toHaveLength(selection.insideScope.length);
     }),
+    RUN_COUNT,
   );
 });

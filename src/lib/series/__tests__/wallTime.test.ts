@@ -24,3 +24,15 @@ it.each([
 ])('resolves %s', (_, timeZone, wallTime, expected) => {
   expect(fromWallTime(Date.parse(wallTime), timeZone)).toBe(Date.parse(expected));
 });
+
+// Offsets are cached by time zone, so each case has its own.
+it.each([
+  ['Etc/GMT', '1/1/1970, 24:00:00', '1/8/1970, 24:00:00', 0],
+  ['Etc/GMT0', '1/1/1970, 12:00:00\u202fAM', '1/8/1970, 12:00:00\u202fAM', 0],
+  ['Etc/GMT-13', '1/1/1970, 1:00:00\u202fPM', '1/8/1970, 1:00:00\u202fPM', 13],
+])('parses the Hermes output for %s, "%s"', (timeZone, text, nextWeekText, expectedHour) => {
+  const format = (instant: number) => (instant === 0 ? text : nextWeekText);
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce(() => ({ format }) as never);
+
+  expect(toWallTime(0, timeZone)).toBe(Date.UTC(1970, 0, 1, expectedHour));
+});
