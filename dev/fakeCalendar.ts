@@ -6,6 +6,7 @@ import type {
   OccurrenceReference,
 } from '../src/lib/calendar/types';
 import { toInstant } from '../src/lib/dates/calendarDate';
+import { addImpliedParts } from '../src/lib/series/impliedParts';
 import { planSeriesDeletion, planSeriesUpdate } from '../src/lib/series/planWrites';
 import { createSchedule, toScheduleInstant } from '../src/lib/series/schedule';
 import type { Series, SeriesWrite } from '../src/lib/series/types';
@@ -163,9 +164,11 @@ export function createFakeCalendar({
       const events = await readEvents();
       const occurrence = findOccurrence(events, reference);
       if (!occurrence) return null;
+      const { id: masterId, schedule } = getSeries(events, reference.id).master;
+      const { rule } = schedule;
       return {
         ...occurrence,
-        recurrenceRule: getSeries(events, reference.id).master.schedule.rule,
+        recurrenceRule: rule && reference.id !== masterId ? addImpliedParts(rule, schedule) : rule,
         alertOffsets: getEventById(events, reference.id).alertOffsets,
       };
     },

@@ -1,5 +1,6 @@
 import type { CalendarEvent, EventDetails, EventTiming } from '../src/lib/calendar/types';
 import type { CalendarDate, Instant } from '../src/lib/dates/calendarDate';
+import { toPlainText } from '../src/lib/events/plainText';
 import { listOccurrenceStarts } from '../src/lib/series/expandSchedule';
 import {
   createSchedule,
@@ -31,7 +32,7 @@ export function parseScenarioEvent(event: ScenarioEvent, timeZone: string): Fake
     calendarId: event.calendarId,
     title: event.title,
     location: event.location ?? null,
-    notes: event.notes ?? null,
+    notes: toPlainText(event.notes ?? '') || null,
     alertOffsets: event.alertOffsets ?? [],
     schedule: createSchedule(timing, timeZone, event.recurrenceRule),
   };

@@ -56,16 +56,6 @@ export function createAndroidCalendarProvider() {
     }
   }
 
-  /** Evaluates only the `column = ?` conditions of `selection`. */
-  async function queryRows(table: Table, columns: string[], selection: string, values: string[]) {
-    const conditionColumns = selection.match(/\w+(?= = \?)/g) ?? [];
-    return tables[table]
-      .filter((row) => conditionColumns.every((column, index) => row[column] === values[index]))
-      .map(
-        (row) => Object.fromEntries(columns.map((name) => [name, row[name] ?? null])) as StoredRow,
-      );
-  }
-
   function hasException({ _sync_id }: Row, start: number): boolean {
     return tables.events.some(
       (row) =>
@@ -73,32 +63,55 @@ export function createAndroidCalendarProvider() {
     );
   }
 
-  /** Returns instances in the shape of expo-calendar, which has no alarms or BY parts for them. */
-  async function listEvents(rangeStart: Date, rangeEnd: Date) {
+  function listInstances(rangeStart: number, rangeEnd: number): Row[] {
     return tables.events.flatMap((event) => {
       const schedule = parseScheduleColumns(event);
-      return listOccurrenceStarts(schedule, rangeEnd.getTime())
-        .filter(
-          (start) =>
-            start + schedule.duration >= rangeStart.getTime() && !hasException(event, start),
-        )
+      return listOccurrenceStarts(schedule, rangeEnd)
+        .filter((start) => start + schedule.duration >= rangeStart && !hasException(event, start))
         .map((start) => ({
-          id: event._id,
-          calendarId: event.calendar_id,
-          title: event.title ?? null,
-          location: event.eventLocation ?? null,
-          notes: event.description ?? null,
-          allDay: schedule.allDay,
-          startDate: new Date(start).toISOString(),
-          endDate: new Date(start + schedule.duration).toISOString(),
-          alarms: [],
-          recurrenceRule: event.rrule
-            ? { frequency: /FREQ=(\w+)/.exec(event.rrule)?.[1].toLowerCase() }
-            : null,
-          originalId: event.original_id ?? null,
-          status: event.eventStatus === '2' ? 'canceled' : null,
+          ...event,
+          event_id: event._id,
+          begin: String(start),
+          end: String(start + schedule.duration),
         }));
     });
+  }
+
+  /** Evaluates only the `column = ?` conditions of `selection`. */
+  async function queryRows(path: string, columns: string[], selection: string, values: string[]) {
+    const [table, , rangeStart, rangeEnd] = path.split('/');
+    const rows =
+      table === 'instances'
+        ? listInstances(Number(rangeStart), Number(rangeEnd))
+        : tables[table as Table];
+    const conditionColumns = selection.match(/\w+(?= = \?)/g) ?? [];
+    return rows
+      .filter((row) => conditionColumns.every((column, index) => row[column] === values[index]))
+      .map(
+        (row) => Object.fromEntries(columns.map((name) => [name, row[name] ?? null])) as StoredRow,
+      );
+  }
+
+  /** Returns instances in the shape of expo-calendar, which has no alarms or BY parts for them. */
+  async function listEvents(rangeStart: Date, rangeEnd: Date) {
+    const instances = listInstances(rangeStart.getTime(), rangeEnd.getTime());
+    assert(!instances.some(({ rrule }) => rrule?.endsWith(';')), 'A rule part has no value');
+    return instances.map((instance) => ({
+      id: instance.event_id,
+      calendarId: instance.calendar_id,
+      title: instance.title ?? null,
+      location: instance.eventLocation ?? null,
+      notes: instance.description ?? null,
+      allDay: instance.allDay === '1',
+      startDate: new Date(Number(instance.begin)).toISOString(),
+      endDate: new Date(Number(instance.end)).toISOString(),
+      alarms: [],
+      recurrenceRule: instance.rrule
+        ? { frequency: /FREQ=(\w+)/.exec(instance.rrule)?.[1].toLowerCase() }
+        : null,
+      originalId: instance.original_id ?? null,
+      status: instance.eventStatus === '2' ? 'canceled' : null,
+    }));
   }
 
   /** Assigns a `_sync_id` to each event, as an account's sync adapter does. */

@@ -49,6 +49,17 @@ test('read-only all-day event', async ({ page }) => {
   await captureScreen(page, 'event-detail-read-only');
 });
 
+test('overnight event with HTML notes', async ({ page }) => {
+  const event = buildTimedEvent('Stand build', '2027-01-06T21:00Z', {
+    durationMinutes: 300,
+    notes:
+      '<b>Bring</b><ul><li>Ladder</li><li>Nuts &amp; bolts</li></ul><a href="https://example.com/hall">Hall plan</a>',
+  });
+  await openApp(page, { scenario: { events: [event] } });
+  await openEvent(page, event.title);
+  await captureScreen(page, 'event-detail-overnight');
+});
+
 test('event that was deleted in another app', async ({ page }) => {
   await openApp(page, { scenario: { events: [survey] } });
   await page.getByText(survey.title).first().waitFor();

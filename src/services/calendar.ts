@@ -14,7 +14,10 @@ export type CalendarService = PermissionService & {
   /** Whether `updateEvent` accepts a change of `calendarId`. */
   canChangeEventCalendar: boolean;
   listCalendars: () => Promise<DeviceCalendar[]>;
-  /** Returns the occurrences of all calendars that overlap `range`, except cancelled ones. */
+  /**
+   * Returns the occurrences of all calendars that overlap `range`, except cancelled ones.
+   * Notes that an account stores as HTML are converted to plain text.
+   */
   listEvents: (range: DateRange) => Promise<CalendarEvent[]>;
   /** Resolves to null if `occurrence` no longer exists. */
   getEventDetails: (occurrence: OccurrenceReference) => Promise<EventDetails | null>;

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import type { OccurrenceReference } from '../../lib/calendar/types';
-import { UnsupportedSeriesChangeError } from '../../lib/series/errors';
+import { NotOrganizerError, UnsupportedSeriesChangeError } from '../../lib/series/errors';
 import type { CalendarService } from '../../services/calendar';
 import { useServices } from '../../services/services';
 import { useShowError } from '../dialogs';
@@ -20,6 +20,9 @@ async function findFailureCause(
 ): Promise<string> {
   if (error instanceof UnsupportedSeriesChangeError) {
     return 'The way this event repeats doesn’t allow that change. Change just this event, or choose a new repeat.';
+  }
+  if (error instanceof NotOrganizerError) {
+    return 'You’re a guest at this event, so only its organiser can change the series.';
   }
   if ((await calendar.getPermission()) !== 'granted') {
     return 'Calendar access is off. Turn it on in your phone’s settings.';

@@ -1,5 +1,6 @@
 import type { EventDraft, OccurrenceReference, RecurrenceScope } from '../calendar/types';
 import type { Instant } from '../dates/calendarDate';
+import { NotOrganizerError } from '../series/errors';
 import { planSeriesDeletion, planSeriesUpdate, type SeriesUpdate } from '../series/planWrites';
 import { createSchedule, extractOccurrence, type Schedule } from '../series/schedule';
 import type { SeriesWrite } from '../series/types';
@@ -141,8 +142,20 @@ export function planCreationBatch(draft: EventDraft, deviceTimeZone: string): Ro
   return { operations: planEventInsert(event, reminders, [], 0), insertIndex: 0 };
 }
 
+/** An account treats an independent copy of an invitation as a second meeting with the same guests. */
+function assertNoInvitationIsCopied({ master }: SeriesRows, writes: SeriesWrite[]): void {
+  const isInvitation = master.event.isOrganizer === '0' && master.attendees.length > 0;
+  const hasCopy = writes.some(
+    (write) => write.type === 'copy' && write.originalStart === undefined,
+  );
+  if (isInvitation && hasCopy) {
+    throw new NotOrganizerError(`Cannot split event ${master.event._id}, whose isOrganizer is 0`);
+  }
+}
+
 export function planUpdateBatch(rows: SeriesRows, update: SeriesUpdate): RowBatch {
   const writes = planSeriesUpdate(parseSeriesRows(rows, update.scope), update);
+  assertNoInvitationIsCopied(rows, writes);
   return planBatch(rows, writes, update.occurrence.id, update.changes);
 }
 

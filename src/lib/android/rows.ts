@@ -60,6 +60,7 @@ export const EVENT_COLUMNS = [
   ...EXCEPTION_COLUMNS,
   '_id',
   '_sync_id',
+  'isOrganizer',
   'allDay',
   'eventTimezone',
   'dtstart',
@@ -69,6 +70,20 @@ export const EVENT_COLUMNS = [
   'rdate',
   'exrule',
   'exdate',
+];
+
+export const INSTANCE_COLUMNS = [
+  '_id',
+  'event_id',
+  'title',
+  'eventLocation',
+  'description',
+  'eventStatus',
+  'allDay',
+  'begin',
+  'end',
+  'rrule',
+  'original_id',
 ];
 
 export const REMINDER_COLUMNS = ['minutes', 'method'];

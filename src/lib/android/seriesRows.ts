@@ -1,12 +1,20 @@
 import type { RecurrenceScope } from '../calendar/types';
 import { UnsupportedSeriesChangeError } from '../series/errors';
+import { addImpliedParts } from '../series/impliedParts';
 import type { Series } from '../series/types';
-import { EVENT_STATUS_CANCELLED, type EventRows, type SeriesRows } from './rows';
+import { EVENT_STATUS_CANCELLED, type EventRows, type SeriesRows, type StoredRow } from './rows';
 import { parseScheduleColumns } from './scheduleColumns';
 
 /** Returns the rows of the exception with `id`, or those of the master. */
 export function getEventRows({ master, exceptions }: SeriesRows, id: string): EventRows {
   return exceptions.find(({ event }) => event._id === id) ?? master;
+}
+
+/** Returns the first rule of `master` as it applies to event `id`, which is `master` or an exception. */
+export function readOccurrenceRule(master: StoredRow, id: string): string | null {
+  const rule = master.rrule?.split('\n')[0];
+  if (!rule) return null;
+  return id === master._id ? rule : addImpliedParts(rule, parseScheduleColumns(master));
 }
 
 /** Converts `rows` for a write with `scope`. Throws if the series cannot be split for it. */

@@ -2,7 +2,12 @@ import type { EventTiming } from '../calendar/types';
 import { type CalendarDate, createCalendarDate, getDateParts } from '../dates/calendarDate';
 import { getFirstDate } from '../events/timing';
 import type { Formatters } from '../locale/formatters';
-import { parseRuleParts, parseWeekdayEntry, type RuleParts } from '../series/ruleParts';
+import {
+  parseNumberList,
+  parseRuleParts,
+  parseWeekdayEntry,
+  type RuleParts,
+} from '../series/ruleParts';
 import {
   type Frequency,
   FREQUENCY_UNITS,
@@ -38,10 +43,6 @@ const DESCRIBED_PART_NAMES: Record<Frequency, string[]> = {
   MONTHLY: ['BYDAY', 'BYMONTHDAY', 'BYSETPOS'],
   YEARLY: ['BYDAY', 'BYMONTHDAY', 'BYSETPOS', 'BYMONTH'],
 };
-
-function parseNumbers(list: string): number[] {
-  return list.split(',').map(Number);
-}
 
 function parseWeekdays(list: string): number[] {
   return sortWeekdays(list.split(',').map((entry) => parseWeekdayEntry(entry).weekdayIndex));
@@ -84,7 +85,7 @@ function describeWeekdaysOfMonth(weekdayList: string, positionList?: string): st
   const name =
     weekdays.length === 1 ? describeWeekdays(weekdays) : WEEKDAY_SET_NAMES[weekdays.join()];
   if (!name || entries.some(({ ordinal }) => ordinal !== 0)) return null;
-  return `the ${joinWithAnd(parseNumbers(positionList).map(describePosition))} ${name}`;
+  return `the ${joinWithAnd(parseNumberList(positionList).map(describePosition))} ${name}`;
 }
 
 function describeDaysOfMonth(
@@ -93,7 +94,7 @@ function describeDaysOfMonth(
 ): string | null {
   if (BYDAY) return BYMONTHDAY ? null : describeWeekdaysOfMonth(BYDAY, BYSETPOS);
   if (BYSETPOS) return null;
-  const days = BYMONTHDAY ? parseNumbers(BYMONTHDAY) : [getDateParts(startDate).day];
+  const days = BYMONTHDAY ? parseNumberList(BYMONTHDAY) : [getDateParts(startDate).day];
   const names = days.map((day) => (day < 0 ? `${describePosition(day)} day` : formatOrdinal(day)));
   return `the ${joinWithAnd(names)}`;
 }
@@ -104,7 +105,7 @@ function describeDaysOfYear(
   { formatDate }: Formatters,
 ): string | null {
   const { year, month } = getDateParts(startDate);
-  const months = parts.BYMONTH ? parseNumbers(parts.BYMONTH) : [month];
+  const months = parts.BYMONTH ? parseNumberList(parts.BYMONTH) : [month];
   // In these cases the days are counted within the year, not within each month.
   if (!parts.BYMONTH && (parts.BYDAY || parts.BYMONTHDAY)) return null;
   if (parts.BYSETPOS && months.length > 1) return null;

@@ -5,6 +5,11 @@ export class UnsupportedSeriesChangeError extends Error {
   override name = 'UnsupportedSeriesChangeError';
 }
 
+/** Thrown before any write for a change that only the organizer of an event may make. */
+export class NotOrganizerError extends Error {
+  override name = 'NotOrganizerError';
+}
+
 /** Throws if `changes` to a recurring event would affect occurrences outside `scope`. */
 export function assertScopeAllowsChanges(
   scope: RecurrenceScope,

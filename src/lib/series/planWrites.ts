@@ -10,7 +10,7 @@ import {
   type Schedule,
   toScheduleInstant,
 } from './schedule';
-import { splitSchedule } from './splitSchedule';
+import { restoreRuleTime, splitSchedule } from './splitSchedule';
 import type { Series, SeriesException, SeriesWrite, StoredEvent } from './types';
 
 /** The occurrence that the user chose. `id` is that of its exception, or of the master. */
@@ -109,16 +109,18 @@ function planFutureUpdate(
     ? getOccurrenceTiming(selectionSchedule, selectionSchedule.start)
     : update.changes.timing;
   const { past, future } = splitSchedule(master.schedule, selection.originalStart);
+  const keepsStart = !timing || (!recurrenceRule && timing.start === selection.originalStart);
   const { schedule, mapStart } = changeSchedule(
-    future,
+    keepsStart ? restoreRuleTime(future, master.schedule) : future,
     selection.originalStart,
     { timing, recurrenceRule },
     update.deviceTimeZone,
   );
   const exceptions = listFutureExceptions(series, selection);
   const visibleExceptions = exceptions.filter(({ isCancelled }) => !isCancelled);
-  if (!past && !timing)
+  if (!past && !timing) {
     return [master, ...visibleExceptions].map(({ id }) => ({ type: 'edit', id }));
+  }
 
   function getExceptionSchedule(exception: SeriesException): Schedule {
     if (exception.id === selection.id) return selectionSchedule;

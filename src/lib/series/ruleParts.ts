@@ -22,6 +22,16 @@ export function formatRuleParts(parts: RuleParts): string {
     .join(';');
 }
 
+/** Replaces the COUNT or UNTIL of `rule` with `until`, an RFC 5545 DATE or DATE-TIME. */
+export function endRuleAt(rule: string, until: string): string {
+  return formatRuleParts({ ...parseRuleParts(rule), COUNT: undefined, UNTIL: until });
+}
+
+/** Parses the value of a part such as BYMONTHDAY. */
+export function parseNumberList(list: string): number[] {
+  return list.split(',').map(Number);
+}
+
 /** Parses a BYDAY entry such as `MO` or `-1FR`. `ordinal` is 0 if `entry` has none. */
 export function parseWeekdayEntry(entry: string): { ordinal: number; weekdayIndex: number } {
   return {

@@ -1,17 +1,39 @@
 import type { Instant } from '../dates/calendarDate';
 import { UnsupportedSeriesChangeError } from './errors';
 import { canExpandExactly, listRuleStarts } from './expandSchedule';
-import { formatDateValue, formatRuleParts, getUntilInstant, parseRuleParts } from './ruleParts';
-import type { Schedule } from './schedule';
+import {
+  endRuleAt,
+  formatDateValue,
+  formatRuleParts,
+  getUntilInstant,
+  parseRuleParts,
+} from './ruleParts';
+import { excludeStarts, type Schedule } from './schedule';
 import {
   fromWallTime,
   getEpochDay,
   MILLISECONDS_PER_DAY,
   MILLISECONDS_PER_SECOND,
   toWallTime,
+  type WallTime,
 } from './wallTime';
 
 type RuleSegment = Pick<Schedule, 'start' | 'rule'>;
+
+/**
+ * Returns the rule's starts before `splitStart`. `isTimeSkipped` is set if daylight saving skips the
+ * rule's time on that day, so that `splitStart` has a later wall-clock time than the rule.
+ */
+function listPastStarts(
+  schedule: Schedule,
+  splitStart: Instant,
+): { pastStarts: WallTime[]; isTimeSkipped: boolean } {
+  const starts = listRuleStarts(schedule, { before: toWallTime(splitStart, schedule.timeZone) });
+  const lastStart = starts.at(-1);
+  const isTimeSkipped =
+    lastStart !== undefined && fromWallTime(lastStart, schedule.timeZone) === splitStart;
+  return { pastStarts: isTimeSkipped ? starts.slice(0, -1) : starts, isTimeSkipped };
+}
 
 /** Splits DTSTART and RRULE. A side on which they generate no start is absent. */
 function splitRule(
@@ -29,7 +51,7 @@ function splitRule(
   }
 
   const splitWallTime = toWallTime(splitStart, timeZone);
-  const pastStarts = listRuleStarts(schedule, { before: splitWallTime });
+  const { pastStarts } = listPastStarts(schedule, splitStart);
   const futureCount = Number(parts.COUNT ?? Infinity) - pastStarts.length;
   if (futureCount <= 0 || getUntilInstant(parts, timeZone) < splitStart) {
     return { past: { start, rule } };
@@ -53,18 +75,14 @@ function splitRule(
     Math.max(previousDayEnd, pastStarts.at(-1) ?? previousDayEnd),
     timeZone,
   );
-  const pastRule = formatRuleParts({
-    ...parts,
-    COUNT: undefined,
-    UNTIL: formatDateValue(until, allDay),
-  });
+  const pastRule = endRuleAt(rule, formatDateValue(until, allDay));
   const futureRule = parts.COUNT ? formatRuleParts({ ...parts, COUNT: String(futureCount) }) : rule;
   return { past: { start, rule: pastRule }, future: { start: futureStart, rule: futureRule } };
 }
 
 /**
  * Partitions `schedule` into the occurrences before `splitStart` and those from it on.
- * `past` is null if `splitStart` is the first start.
+ * `past` is null if `splitStart` is the first start. `future` repeats at the time of `splitStart`.
  */
 export function splitSchedule(
   schedule: Schedule,
@@ -88,4 +106,19 @@ export function splitSchedule(
   const past = createSide(segments.past, (start) => start < splitStart);
   const future = createSide(segments.future, (start) => start >= splitStart);
   return { past: past.start < splitStart ? past : null, future };
+}
+
+/**
+ * Returns the `future` side of `schedule` with the wall-clock time of `schedule`. DTSTART cannot
+ * have a time that daylight saving skips, so it then moves to the previous start, which is excluded.
+ */
+export function restoreRuleTime(future: Schedule, schedule: Schedule): Schedule {
+  const { pastStarts, isTimeSkipped } = listPastStarts(schedule, future.start);
+  const previousStart = pastStarts.at(-1);
+  if (!isTimeSkipped || previousStart === undefined || future.rule === null) return future;
+
+  const parts = parseRuleParts(future.rule);
+  const rule = formatRuleParts({ ...parts, COUNT: parts.COUNT && String(Number(parts.COUNT) + 1) });
+  const start = fromWallTime(previousStart, schedule.timeZone);
+  return excludeStarts({ ...future, start, rule }, [start]);
 }

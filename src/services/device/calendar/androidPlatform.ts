@@ -5,14 +5,16 @@ import {
   type RowBatch,
 } from '../../../lib/android/planOperations';
 import { listAlertRows } from '../../../lib/android/reminderRows';
+import { readOccurrenceRule } from '../../../lib/android/seriesRows';
 import { toUtcCalendarDate } from '../../../lib/series/schedule';
+import { readInstances } from './androidInstances';
 import {
   type CalendarRowsModule,
   readMasterRow,
   readReminderRows,
   readSeriesRows,
 } from './androidRows';
-import type { CalendarPlatform } from './calendarPlatform';
+import type { CalendarPlatform, ListedEvent } from './calendarPlatform';
 
 /**
  * On Android, expo-calendar drops most RRULE parts and applies every write to the whole series.
@@ -21,7 +23,7 @@ import type { CalendarPlatform } from './calendarPlatform';
 export function createAndroidPlatform(
   rowsModule: CalendarRowsModule,
   getTimeZone: () => string,
-): CalendarPlatform {
+): CalendarPlatform<ListedEvent> {
   /** Resolves to the id of the row at `insertIndex`, if there is one. */
   async function applyBatch({ operations, insertIndex }: RowBatch): Promise<string | null> {
     const rowIds = await rowsModule.applyBatch(operations);
@@ -33,12 +35,16 @@ export function createAndroidPlatform(
     getDefaultCalendarId: () => null,
     toAllDayDate: toUtcCalendarDate,
 
+    // expo-calendar rejects the whole query if it cannot parse one rule, such as `FREQ=DAILY;`.
+    listEvents: (calendar, start, end) =>
+      calendar.listEvents(start, end).catch(() => readInstances(rowsModule, calendar, start, end)),
+
     readDetails: async ({ occurrence }) => {
-      const { rrule, rdate } = await readMasterRow(rowsModule, occurrence);
+      const master = await readMasterRow(rowsModule, occurrence);
       const reminders = await readReminderRows(rowsModule, occurrence.id);
       return {
-        isRecurring: Boolean(rrule || rdate),
-        recurrenceRule: rrule?.split('\n')[0] || null,
+        isRecurring: Boolean(master.rrule || master.rdate),
+        recurrenceRule: readOccurrenceRule(master, occurrence.id),
         alertOffsets: listAlertRows(reminders).map(({ minutes }) => Number(minutes)),
       };
     },

@@ -14,7 +14,7 @@ import type { OccurrenceReference } from '../../../lib/calendar/types';
 export type CalendarRowsModule = {
   /** `selection` is an SQL condition with one `?` for each of `selectionArguments`. */
   queryRows: (
-    table: Table,
+    path: Table | `instances/when/${number}/${number}`,
     columns: string[],
     selection: string,
     selectionArguments: string[],

@@ -16,7 +16,7 @@ import { getDayRange } from '../../../lib/dates/ranges';
 import type { CalendarService } from '../../calendar';
 import { toPermissionStatus } from '../permissions';
 import { toDeviceCalendar } from './calendarMapper';
-import type { CalendarPlatform, NativeOccurrence } from './calendarPlatform';
+import type { CalendarPlatform, ListedEvent, NativeOccurrence } from './calendarPlatform';
 import { enqueueCalendarTask } from './calendarQueue';
 import { listOccurrences } from './listOccurrences';
 
@@ -33,18 +33,22 @@ async function getWritableCalendar(calendarId: string): Promise<ExpoCalendar> {
   return calendar;
 }
 
-export function createCalendarService(platform: CalendarPlatform): CalendarService {
+export function createCalendarService<NativeEvent extends ListedEvent>(
+  platform: CalendarPlatform<NativeEvent>,
+): CalendarService {
   // A lookup by id returns the first occurrence of a series, so the day is listed instead.
   async function findOccurrence(
     calendar: ExpoCalendar,
     { id, start }: OccurrenceReference,
-  ): Promise<NativeOccurrence | undefined> {
+  ): Promise<NativeOccurrence<NativeEvent> | undefined> {
     const day = getDayRange(toCalendarDate(getStartInstant({ start })));
     const candidates = await listOccurrences(calendar, day, platform);
     return candidates.find(({ occurrence }) => occurrence.id === id && occurrence.start === start);
   }
 
-  async function getWritableOccurrence(reference: OccurrenceReference): Promise<NativeOccurrence> {
+  async function getWritableOccurrence(
+    reference: OccurrenceReference,
+  ): Promise<NativeOccurrence<NativeEvent>> {
     const target = await findOccurrence(await getWritableCalendar(reference.calendarId), reference);
     if (!target) throw new Error(`Occurrence "${getOccurrenceKey(reference)}" does not exist`);
     return target;

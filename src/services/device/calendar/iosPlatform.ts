@@ -1,14 +1,16 @@
 import {
-  type ExpoCalendarEvent,
+  ExpoCalendarEvent,
   getDefaultCalendarSync,
   type ModifiableEventProperties,
 } from 'expo-calendar';
 import { getStartInstant } from '../../../lib/calendar/occurrences';
 import type { EventDraft, EventTiming, RecurrenceScope } from '../../../lib/calendar/types';
 import { toCalendarDate, toInstant } from '../../../lib/dates/calendarDate';
+import { getFirstDate } from '../../../lib/events/timing';
 import { moveRule } from '../../../lib/series/changeSchedule';
 import { assertScopeAllowsChanges } from '../../../lib/series/errors';
-import { createSchedule } from '../../../lib/series/schedule';
+import { endRuleAt, formatDateValue } from '../../../lib/series/ruleParts';
+import { createSchedule, toScheduleInstant } from '../../../lib/series/schedule';
 import { LOCAL_TIME_ZONE, MILLISECONDS_PER_SECOND } from '../../../lib/series/wallTime';
 import type { CalendarPlatform, NativeOccurrence } from './calendarPlatform';
 import { createAlarms, readAlertOffsets, replaceFirstAlarm } from './iosAlarms';
@@ -81,13 +83,13 @@ function applyScope(
   return includesFuture ? nativeEvent.getOccurrenceSync({ futureEvents: true }) : nativeEvent;
 }
 
-async function updateEvent(
+/** Resolves to the saved event. */
+async function saveChanges(
   target: NativeOccurrence,
   changes: Partial<EventDraft>,
   scope: RecurrenceScope,
   timeZone: string,
-): Promise<string> {
-  if (target.occurrence.isRecurring) assertScopeAllowsChanges(scope, changes);
+): Promise<ExpoCalendarEvent> {
   const { timing, recurrenceRule } = changes;
   const movesSeries = timing && scope === 'future' && recurrenceRule === undefined;
   const movedRule = movesSeries ? getMovedRule(target, timing) : null;
@@ -107,14 +109,40 @@ async function updateEvent(
     const { occurrence, endDate } = event.recurrenceRule ?? movedRule;
     await event.update({ recurrenceRule: { ...movedRule, occurrence, endDate } });
   }
+  return event;
+}
+
+/** Resolves to false if the series of `event` cannot be read. */
+async function isFirstOccurrence(event: ExpoCalendarEvent): Promise<boolean> {
+  const firstOccurrence = await ExpoCalendarEvent.get(event.id).catch(() => null);
+  return firstOccurrence?.startDate === event.startDate;
+}
+
+async function updateEvent(
+  target: NativeOccurrence,
+  changes: Partial<EventDraft>,
+  scope: RecurrenceScope,
+  timeZone: string,
+): Promise<string> {
+  if (target.occurrence.isRecurring) assertScopeAllowsChanges(scope, changes);
+  const removedRule = changes.recurrenceRule === null ? readRule(target) : null;
+  if (removedRule === null) return (await saveChanges(target, changes, scope, timeZone)).id;
+
+  // EventKit removes a rule from the whole series, which deletes its past occurrences too. The rule
+  // therefore ends on the day of `target`, and is removed only if its series has no earlier start.
+  const lastDate = getFirstDate(changes.timing ?? target.occurrence);
+  const recurrenceRule = endRuleAt(removedRule, formatDateValue(toScheduleInstant(lastDate), true));
+  const event = await saveChanges(target, { ...changes, recurrenceRule }, scope, timeZone);
+  if (await isFirstOccurrence(event)) await event.update({ recurrenceRule: null });
   return event.id;
 }
 
-export function createIosPlatform(getTimeZone: () => string): CalendarPlatform {
+export function createIosPlatform(getTimeZone: () => string): CalendarPlatform<ExpoCalendarEvent> {
   return {
     canChangeEventCalendar: true,
     getDefaultCalendarId,
     toAllDayDate: toCalendarDate,
+    listEvents: (calendar, start, end) => calendar.listEvents(start, end),
 
     readDetails: async (target) => ({
       isRecurring: target.occurrence.isRecurring,

@@ -3,6 +3,7 @@ import {
   formatDateValue,
   formatRuleParts,
   getUntilInstant,
+  parseNumberList,
   parseRuleParts,
   parseWeekdayEntry,
   WEEKDAY_CODES,
@@ -36,10 +37,6 @@ export function fromIosRule(rule: RecurrenceRule, allDay: boolean): string {
   });
 }
 
-function parseNumbers(list: string): number[] {
-  return list.split(',').map(Number);
-}
-
 /** Converts the RRULE value `rule` to the form that expo-calendar writes to EventKit. */
 export function toIosRule(rule: string): RecurrenceRule {
   const parts = parseRuleParts(rule);
@@ -58,16 +55,16 @@ export function toIosRule(rule: string): RecurrenceRule {
   return {
     frequency: FREQ.toLowerCase() as Frequency,
     interval: Number(INTERVAL),
-    ...(BYMONTH && { monthsOfTheYear: parseNumbers(BYMONTH) }),
-    ...(BYYEARDAY && { daysOfTheYear: parseNumbers(BYYEARDAY) }),
-    ...(BYMONTHDAY && { daysOfTheMonth: parseNumbers(BYMONTHDAY) }),
+    ...(BYMONTH && { monthsOfTheYear: parseNumberList(BYMONTH) }),
+    ...(BYYEARDAY && { daysOfTheYear: parseNumberList(BYYEARDAY) }),
+    ...(BYMONTHDAY && { daysOfTheMonth: parseNumberList(BYMONTHDAY) }),
     ...(weekdays && {
       daysOfTheWeek: weekdays.map(({ ordinal, weekdayIndex }) => ({
         dayOfTheWeek: weekdayIndex || WRITTEN_SUNDAY,
         weekNumber: ordinal,
       })),
     }),
-    ...(BYSETPOS && { setPositions: parseNumbers(BYSETPOS) }),
+    ...(BYSETPOS && { setPositions: parseNumberList(BYSETPOS) }),
     ...(COUNT && { occurrence: Number(COUNT) }),
     ...(UNTIL && { endDate: new Date(getUntilInstant(parts, LOCAL_TIME_ZONE)).toISOString() }),
   };

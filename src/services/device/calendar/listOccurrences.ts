@@ -1,4 +1,4 @@
-import type { ExpoCalendar, ExpoCalendarEvent } from 'expo-calendar';
+import type { ExpoCalendar } from 'expo-calendar';
 import { getOccurrenceKey } from '../../../lib/calendar/occurrences';
 import type { CalendarEvent, EventTiming } from '../../../lib/calendar/types';
 import { createRange } from '../../../lib/collections';
@@ -8,12 +8,15 @@ import {
   type DateRange,
   toLocalDate,
 } from '../../../lib/dates/calendarDate';
-import type { CalendarPlatform, NativeOccurrence } from './calendarPlatform';
+import { toPlainText } from '../../../lib/events/plainText';
+import type { CalendarPlatform, ListedEvent, NativeOccurrence } from './calendarPlatform';
 
 /** iOS silently truncates a query to four years. */
 const MAX_QUERY_DAYS = 400;
 
-function readTiming(event: ExpoCalendarEvent, { toAllDayDate }: CalendarPlatform): EventTiming {
+type ToAllDayDate = CalendarPlatform<ListedEvent>['toAllDayDate'];
+
+function readTiming(event: ListedEvent, toAllDayDate: ToAllDayDate): EventTiming {
   const start = new Date(event.startDate).getTime();
   const end = Math.max(start, new Date(event.endDate).getTime());
   if (!event.allDay) return { allDay: false, start, end };
@@ -22,15 +25,15 @@ function readTiming(event: ExpoCalendarEvent, { toAllDayDate }: CalendarPlatform
   return { allDay: true, start: toAllDayDate(start), end: addCalendarDays(lastDate, 1) };
 }
 
-function toCalendarEvent(event: ExpoCalendarEvent, platform: CalendarPlatform): CalendarEvent {
+function toCalendarEvent(event: ListedEvent, toAllDayDate: ToAllDayDate): CalendarEvent {
   return {
     id: event.id,
     calendarId: event.calendarId,
     title: event.title ?? '',
     location: event.location || null,
-    notes: event.notes || null,
+    notes: toPlainText(event.notes ?? '') || null,
     isRecurring: Boolean(event.recurrenceRule || event.isDetached || event.originalId),
-    ...readTiming(event, platform),
+    ...readTiming(event, toAllDayDate),
   };
 }
 
@@ -45,16 +48,17 @@ function listQueryRanges(range: DateRange): DateRange[] {
 }
 
 /** Returns the occurrences of `calendar` in or adjacent to `range`, except cancelled ones. */
-export async function listOccurrences(
+export async function listOccurrences<NativeEvent extends ListedEvent>(
   calendar: ExpoCalendar,
   range: DateRange,
-  platform: CalendarPlatform,
-): Promise<NativeOccurrence[]> {
-  const occurrencesByKey = new Map<string, NativeOccurrence>();
+  platform: CalendarPlatform<NativeEvent>,
+): Promise<NativeOccurrence<NativeEvent>[]> {
+  const occurrencesByKey = new Map<string, NativeOccurrence<NativeEvent>>();
   for (const { start, end } of listQueryRanges(range)) {
-    for (const nativeEvent of await calendar.listEvents(toLocalDate(start), toLocalDate(end))) {
+    const nativeEvents = await platform.listEvents(calendar, toLocalDate(start), toLocalDate(end));
+    for (const nativeEvent of nativeEvents) {
       if (nativeEvent.status === 'canceled') continue;
-      const occurrence = toCalendarEvent(nativeEvent, platform);
+      const occurrence = toCalendarEvent(nativeEvent, platform.toAllDayDate);
       occurrencesByKey.set(getOccurrenceKey(occurrence), { occurrence, nativeEvent });
     }
   }

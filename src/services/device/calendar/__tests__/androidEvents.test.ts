@@ -57,6 +57,20 @@ describe.each(['Australia/Brisbane', 'America/Los_Angeles', 'Pacific/Auckland'])
   },
 );
 
+describe('listEvents', () => {
+  it('lists a series whose rule expo-calendar cannot parse', async () => {
+    const { listDays } = setUpSeries({ rrule: 'FREQ=WEEKLY;COUNT=3;' });
+
+    expect(await listDays()).toEqual([2, 9, 16]);
+  });
+
+  it('converts HTML notes to plain text', async () => {
+    const { listSortedEvents } = setUpSingleEvent({ description: '<b>Agenda</b><br>Budget' });
+
+    expect(await listSortedEvents()).toMatchObject([{ notes: 'Agenda\nBudget' }]);
+  });
+});
+
 describe('createEvent', () => {
   it('inserts the event and its alert in one batch', async () => {
     const { service, listBatches } = setUpAndroid();
@@ -158,8 +172,8 @@ describe('details and alerts', () => {
     });
   });
 
-  it('reads the rule of an exception from its master', async () => {
-    const { service } = setUpSeries();
+  it('reads the rule of an exception from its master, with the implied weekday', async () => {
+    const { service } = setUpSeries({ rrule: 'FREQ=WEEKLY;COUNT=4' });
 
     const exception = await service.updateEvent(buildReference(16), { title: 'Review' }, 'this');
 

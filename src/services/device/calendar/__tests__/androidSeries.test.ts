@@ -1,13 +1,10 @@
-import { buildHourTiming } from '../../../../../test/builders/series';
 import { UnsupportedSeriesChangeError } from '../../../../lib/series/errors';
-import { buildReference, getMarchStart, setUpSeries } from './androidSupport';
-
-const MOVE_TO_17 = { timing: buildHourTiming('2026-03-17T09:00Z') };
+import { buildReference, getMarchStart, MOVE_TO_17, setUpSeries } from './androidSupport';
 
 describe.each([
   ['synced', 'sync-1'],
   ['unsynced', null],
-])('a %s series', (_, _sync_id) => {
+])('a series that is %s', (_, _sync_id) => {
   it.each([
     ['this', [2, 9, 17, 23]],
     ['future', [2, 9, 17, 24]],
@@ -133,65 +130,6 @@ describe('row operations', () => {
   });
 });
 
-describe('a series with an exception', () => {
-  async function setUpException(changes: object = MOVE_TO_17) {
-    const android = setUpSeries();
-    return {
-      ...android,
-      exception: await android.service.updateEvent(buildReference(16), changes, 'this'),
-    };
-  }
-
-  it.each([2, 9])('renames it and keeps its day when renamed from day %s', async (day) => {
-    const { service, listDays } = await setUpException();
-
-    await service.updateEvent(buildReference(day), { title: 'Review' }, 'future');
-
-    expect((await listDays('Review')).slice(-3)).toEqual([9, 17, 23]);
-  });
-
-  it('moves it with the series if only its content differs', async () => {
-    const { service, listDays } = await setUpException({ title: 'Review' });
-
-    await service.updateEvent(
-      buildReference(9),
-      { timing: buildHourTiming('2026-03-10T09:00Z') },
-      'future',
-    );
-
-    expect([await listDays('Stand-up'), await listDays('Review')]).toEqual([[2, 10, 24], [17]]);
-  });
-
-  it('keeps it deleted when the series moves', async () => {
-    const { service, listDays, exception } = await setUpException();
-    await service.deleteEvent(exception, 'this');
-
-    await service.updateEvent(
-      buildReference(2),
-      { timing: buildHourTiming('2026-03-03T11:00Z') },
-      'future',
-    );
-
-    expect(await listDays()).toEqual([3, 10, 24]);
-  });
-
-  it('deletes the future from its original start', async () => {
-    const { service, listDays, exception } = await setUpException();
-
-    await service.deleteEvent(exception, 'future');
-
-    expect(await listDays()).toEqual([2, 9]);
-  });
-
-  it('starts a new rule on its current day', async () => {
-    const { service, listDays, exception } = await setUpException();
-
-    await service.updateEvent(exception, { recurrenceRule: 'FREQ=DAILY;COUNT=3' }, 'future');
-
-    expect(await listDays()).toEqual([2, 9, 17, 18, 19]);
-  });
-});
-
 it.each([
   ['a rule change for one occurrence', {}, { recurrenceRule: null }, 'this'],
   ['a split of a series with EXRULE', { exrule: 'FREQ=MONTHLY' }, { title: 'Review' }, 'future'],
@@ -202,4 +140,27 @@ it.each([
     UnsupportedSeriesChangeError,
   );
   expect(listBatches()).toEqual([]);
+});
+
+describe('a daily 01:30 series on the day when daylight saving skips that time', () => {
+  const columns = { dtstart: String(Date.parse('2026-03-27T01:30Z')), rrule: 'FREQ=DAILY;COUNT=5' };
+  const occurrence = { ...buildReference(29), start: Date.parse('2026-03-29T02:30+01:00') };
+
+  it('deletes that occurrence with the future ones', async () => {
+    const { service, listDays } = setUpSeries(columns);
+
+    await service.deleteEvent(occurrence, 'future');
+
+    expect(await listDays()).toEqual([27, 28]);
+  });
+
+  it('keeps every start when the future is renamed', async () => {
+    const { service, listSortedEvents } = setUpSeries(columns);
+    const listStarts = async () => (await listSortedEvents()).map(({ start }) => start);
+    const expectedStarts = await listStarts();
+
+    await service.updateEvent(occurrence, { title: 'Review' }, 'future');
+
+    expect(await listStarts()).toEqual(expectedStarts);
+  });
 });

@@ -1,5 +1,6 @@
 import { getCalendars } from 'expo-calendar';
 import { createAndroidCalendarProvider } from '../../../../../test/androidCalendarProvider';
+import { buildHourTiming } from '../../../../../test/builders/series';
 import { getTimeZone } from '../../../../../test/timeZone';
 import type { Row } from '../../../../lib/android/rows';
 import { getStartInstant } from '../../../../lib/calendar/occurrences';
@@ -10,6 +11,8 @@ import { createCalendarService } from '../createCalendarService';
 jest.mock('expo-calendar', () => ({ EntityTypes: { EVENT: 'event' }, getCalendars: jest.fn() }));
 
 const MARCH: DateRange = { start: '2026-03-01', end: '2026-04-01' };
+
+export const MOVE_TO_17 = { timing: buildHourTiming('2026-03-17T09:00Z') };
 
 export function getMarchStart(day: number, hour = 9) {
   return Date.UTC(2026, 2, day, hour);
