@@ -19,6 +19,10 @@ export async function renderEventDetail(
   return app;
 }
 
+export function setAllDay(isAllDay: boolean) {
+  return flushUpdates(() => fireEvent(screen.getByLabelText('All day'), 'valueChange', isAllDay));
+}
+
 /** Returns the details of the device calendar's occurrences in 2026, by start. */
 export async function listSavedEvents({ calendar }: Services) {
   const events = await calendar.listEvents({ start: '2026-01-01', end: '2027-01-01' });

@@ -1,11 +1,6 @@
 import { useCallback } from 'react';
 import { toOccurrenceReference } from '../../lib/calendar/occurrences';
-import type {
-  CalendarEvent,
-  EventDraft,
-  EventTiming,
-  RecurrenceScope,
-} from '../../lib/calendar/types';
+import type { CalendarEvent, EventDraft, RecurrenceScope } from '../../lib/calendar/types';
 import { type ChangeScopes, getChangeScopes } from '../../lib/events/changeScopes';
 import type { Formatters } from '../../lib/locale/formatters';
 import { describeRule } from '../../lib/recurrence/describeRule';
@@ -48,9 +43,13 @@ export function useRequestScope(): (question: ScopeQuestion) => Promise<Recurren
 
 function describeScopes(
   { scopes, movedPattern }: ChangeScopes,
-  timing: EventTiming,
+  event: CalendarEvent,
+  { timing = event, recurrenceRule, calendarId }: Partial<EventDraft>,
   formatters: Formatters,
 ): string {
+  if (recurrenceRule === null)
+    return 'The events after this one will be deleted. Earlier events stay.';
+  if (calendarId) return 'The series changes calendar. Your phone may move earlier events too.';
   if (!scopes.includes('this')) return 'This change applies from here on. Earlier events stay.';
   if (!scopes.includes('future')) return 'To move the future events too, choose a new repeat.';
   const question = 'Change it just this once, or from here on?';
@@ -71,8 +70,9 @@ export function useRequestChangeScope(): RequestChangeScope {
         .getEventDetails(toOccurrenceReference(event))
         .catch(() => null);
       const changeScopes = getChangeScopes(details ?? { ...event, recurrenceRule: null }, changes);
-      const message = describeScopes(changeScopes, changes.timing ?? event, formatters);
-      return requestScope({ title, message, scopes: changeScopes.scopes });
+      const message = describeScopes(changeScopes, event, changes, formatters);
+      const isDestructive = changes.recurrenceRule === null;
+      return requestScope({ title, message, scopes: changeScopes.scopes, isDestructive });
     },
     [calendar, formatters, requestScope],
   );

@@ -4,6 +4,7 @@ import { describeDuration } from './timingText';
 
 const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 const ALL_DAY_ALERT_MINUTE_OF_DAY = 9 * MINUTES_PER_HOUR;
+const SAME_DAY_TIMED_OFFSET = 30;
 
 const DAY_OFFSETS = [MINUTES_PER_DAY, 2 * MINUTES_PER_DAY, MINUTES_PER_WEEK];
 const TIMED_OFFSETS = [0, 5, 10, 15, 30, 60, 120, ...DAY_OFFSETS];
@@ -13,6 +14,15 @@ const ALL_DAY_OFFSETS = [0, ...DAY_OFFSETS].map((offset) => offset - ALL_DAY_ALE
 export function listAlertOffsets(isAllDay: boolean, extraOffsets: (number | null)[]): number[] {
   const offsets = new Set([...(isAllDay ? ALL_DAY_OFFSETS : TIMED_OFFSETS), ...extraOffsets]);
   return [...offsets].filter((offset) => offset !== null).sort((first, second) => first - second);
+}
+
+/** Returns the alert on the same day as `offset` for an event that becomes all-day or timed. */
+export function convertAlertOffset(offset: number | null, becomesAllDay: boolean): number | null {
+  if (offset === null) return null;
+  if (becomesAllDay) {
+    return Math.trunc(offset / MINUTES_PER_DAY) * MINUTES_PER_DAY - ALL_DAY_ALERT_MINUTE_OF_DAY;
+  }
+  return offset > 0 ? Math.ceil(offset / MINUTES_PER_DAY) * MINUTES_PER_DAY : SAME_DAY_TIMED_OFFSET;
 }
 
 function describeOffset(offset: number, formatters: Formatters): string {

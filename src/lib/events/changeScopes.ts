@@ -1,8 +1,10 @@
 import type { EventDetails, EventDraft, EventTiming, RecurrenceScope } from '../calendar/types';
 import { getMinuteOfDay, MILLISECONDS_PER_MINUTE } from '../dates/calendarDate';
+import { parseRecurrence } from '../recurrence/recurrence';
+import { getWeekdayIndex } from '../recurrence/weekdays';
 import { UnsupportedSeriesChangeError } from '../series/errors';
 import { movePattern } from '../series/movePattern';
-import { formatRuleParts, parseRuleParts } from '../series/ruleParts';
+import { formatRuleParts, parseRuleParts, WEEKDAY_CODES } from '../series/ruleParts';
 import { toScheduleInstant } from '../series/schedule';
 import type { WallTime } from '../series/wallTime';
 import { getFirstDate } from './timing';
@@ -16,6 +18,25 @@ export type ChangeScopes = {
 function getStartWallTime(timing: EventTiming): WallTime {
   const minuteOfDay = timing.allDay ? 0 : getMinuteOfDay(timing.start);
   return toScheduleInstant(getFirstDate(timing)) + minuteOfDay * MILLISECONDS_PER_MINUTE;
+}
+
+function getMovedPattern(
+  rule: string,
+  oldTiming: EventTiming,
+  newTiming: EventTiming,
+): string | null {
+  const pattern = { ...parseRuleParts(rule), COUNT: undefined, UNTIL: undefined };
+  const oldDate = getFirstDate(oldTiming);
+  const newDate = getFirstDate(newTiming);
+
+  // An occurrence that was moved on its own has left its weekday, which is known only if unique.
+  const weekdays = parseRecurrence(rule, oldTiming)?.weekdays ?? [];
+  if (weekdays.length > 0 && !weekdays.includes(getWeekdayIndex(oldDate))) {
+    const BYDAY = WEEKDAY_CODES[getWeekdayIndex(newDate)];
+    return weekdays.length === 1 ? formatRuleParts({ ...pattern, BYDAY }) : null;
+  }
+  const movedParts = movePattern(pattern, getStartWallTime(oldTiming), getStartWallTime(newTiming));
+  return newDate === oldDate ? null : formatRuleParts(movedParts);
 }
 
 /**
@@ -33,10 +54,7 @@ export function getChangeScopes(
   if (!timing || !event.recurrenceRule) return { scopes, movedPattern: null };
 
   try {
-    const pattern = { ...parseRuleParts(event.recurrenceRule), COUNT: undefined, UNTIL: undefined };
-    const movedParts = movePattern(pattern, getStartWallTime(event), getStartWallTime(timing));
-    const isSameDay = getFirstDate(timing) === getFirstDate(event);
-    return { scopes, movedPattern: isSameDay ? null : formatRuleParts(movedParts) };
+    return { scopes, movedPattern: getMovedPattern(event.recurrenceRule, event, timing) };
   } catch (error) {
     if (!(error instanceof UnsupportedSeriesChangeError)) throw error;
     return { scopes: ['this'], movedPattern: null };

@@ -3,9 +3,16 @@ const WHOLE_URL = /^(?:[a-z][a-z\d+.-]*:\/\/|www\.)\S+$/i;
 // The bounded quantifiers keep the search linear in the length of the text.
 const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>"]+/;
 const EMAIL_ADDRESS = /\b[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63})+/;
-const PHONE_NUMBER = /(?:\+\d|\b0[1-9])(?: ?\d){8,13}\b/;
+const INTERNATIONAL_NUMBER = /\+\d(?:[ ()-]{0,2}\d){8,13}\b/;
+const TRUNK_PREFIX_NUMBER = /\b0[1-9](?: ?\d){8,13}\b/;
+const NORTH_AMERICAN_NUMBER = /(?:\(\d{3}\) ?|\b\d{3}-)\d{3}-\d{4}\b/;
+const PHONE_NUMBERS = [INTERNATIONAL_NUMBER, TRUNK_PREFIX_NUMBER, NORTH_AMERICAN_NUMBER];
 const LINK = new RegExp(
-  `(${WEB_ADDRESS.source})|(${EMAIL_ADDRESS.source})|${PHONE_NUMBER.source}`,
+  [
+    `(${WEB_ADDRESS.source})`,
+    `(${EMAIL_ADDRESS.source})`,
+    ...PHONE_NUMBERS.map(({ source }) => source),
+  ].join('|'),
   'gi',
 );
 
@@ -43,7 +50,9 @@ function toLinkSegment([text, webAddress, emailAddress]: RegExpExecArray): TextS
     const address = trimTrailingPunctuation(webAddress);
     return { text: address, url: toAbsoluteUrl(address) };
   }
-  return { text, url: emailAddress ? `mailto:${text}` : `tel:${text.replaceAll(' ', '')}` };
+  if (emailAddress) return { text, url: `mailto:${text}` };
+  // The trunk prefix in `+44 (0)20` is not dialled.
+  return { text, url: `tel:${text.replace(/\(0\)|[^+\d]/g, '')}` };
 }
 
 /** Splits `text` into plain segments and web, email and phone links. */

@@ -114,6 +114,13 @@ describe('getChangeScopes', () => {
     );
   });
 
+  it('returns the weekday of an occurrence that has already left its pattern', () => {
+    const event = { ...tuesdayTiming, recurrenceRule: 'FREQ=WEEKLY;BYDAY=MO' };
+    const timing = buildTiming('2026-06-09T11:00', '2026-06-09T12:00');
+
+    expect(getChangeScopes(event, { timing }).movedPattern).toBe('FREQ=WEEKLY;BYDAY=TU');
+  });
+
   it('allows only this event to leave a pattern that cannot move', () => {
     const event = { ...mondayTiming, recurrenceRule: 'FREQ=MONTHLY;BYMONTHDAY=8,22' };
 

@@ -2,7 +2,7 @@ import { FAKE_REGION } from '../../../../dev/fakeSystem';
 import { buildAllDayTiming, buildTiming } from '../../../../test/builders/events';
 import { createFormatters } from '../../locale/formatters';
 import { toRecurrenceValues } from '../../recurrence/recurrenceValues';
-import { describeAlert, listAlertOffsets } from '../alerts';
+import { convertAlertOffset, describeAlert, listAlertOffsets } from '../alerts';
 import { describeRepeat } from '../repeatSummary';
 import { describeTiming } from '../timingText';
 
@@ -72,5 +72,21 @@ describe('describeRepeat', () => {
     const values = { timing, recurrence: toRecurrenceValues(rule, timing) };
 
     expect(describeRepeat(null, values, formatters)).toContain(expectedText);
+  });
+});
+
+describe('convertAlertOffset', () => {
+  it.each([
+    [15, 'On the day at 09:00'],
+    [2880, '2 days before at 09:00'],
+  ])('converts the timed offset %s to "%s"', (offset, expectedText) => {
+    expect(describeAlert(convertAlertOffset(offset, true), true, formatters)).toBe(expectedText);
+  });
+
+  it.each([
+    [-540, '30 minutes before'],
+    [900, '1 day before'],
+  ])('converts the all-day offset %s to "%s"', (offset, expectedText) => {
+    expect(describeAlert(convertAlertOffset(offset, false), false, formatters)).toBe(expectedText);
   });
 });

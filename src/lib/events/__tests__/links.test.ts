@@ -32,6 +32,9 @@ describe('splitTextAtLinks', () => {
     ['Ask maya@example.com.', 'mailto:maya@example.com'],
     ['Ring +44 20 7946 0321 first', 'tel:+442079460321'],
     ['Ring 020 7946 0321.', 'tel:02079460321'],
+    ['Ring +44 (0)20 7946 0321', 'tel:+442079460321'],
+    ['Dial +1 415-555-0132 PIN', 'tel:+14155550132'],
+    ['Call (415) 555-0132', 'tel:4155550132'],
   ])('links "%s" to %s', (text, expectedUrl) => {
     expect(listUrls(text)).toEqual([expectedUrl]);
   });

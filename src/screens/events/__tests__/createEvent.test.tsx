@@ -1,15 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { DevScenario } from '../../../../dev/scenario';
 import {
   enterText,
-  flushUpdates,
   pickDateTime,
   pressButton,
   pressByRole,
   selectOption,
 } from '../../../../test/actions';
 import { buildAllDayTiming, buildTiming } from '../../../../test/builders/events';
-import { listSavedEvents } from '../../../../test/eventActions';
+import { listSavedEvents, setAllDay } from '../../../../test/eventActions';
 import { renderApp } from '../../../../test/renderApp';
 import { setTimeZone } from '../../../../test/timeZone';
 import { getFirstDate } from '../../../lib/events/timing';
@@ -65,7 +64,7 @@ describe('a new event', () => {
   it('covers whole days, including the picked end date', async () => {
     const { services } = await renderNewEvent();
 
-    await flushUpdates(() => fireEvent(screen.getByLabelText('All day'), 'valueChange', true));
+    await setAllDay(true);
     await pickDateTime('End date', '2026-06-12T00:00');
     await pressButton('Save');
 

@@ -13,7 +13,7 @@ import {
   buildAllDayTiming,
   buildTimedEvent,
 } from '../../../../test/builders/events';
-import { listSavedEvents, renderEventDetail } from '../../../../test/eventActions';
+import { listSavedEvents, renderEventDetail, setAllDay } from '../../../../test/eventActions';
 import { renderApp } from '../../../../test/renderApp';
 import { setTimeZone } from '../../../../test/timeZone';
 import { getFirstDate } from '../../../lib/events/timing';
@@ -56,6 +56,23 @@ describe('a single event', () => {
       ]);
     },
   );
+
+  it('moves its alert to the morning when it becomes all-day', async () => {
+    await renderEditor({ ...survey, alertOffsets: [10] }, '2026-06-08');
+
+    await setAllDay(true);
+
+    expect(screen.getByText('On the day at 09:00')).toBeOnTheScreen();
+  });
+
+  it('is unchanged after All day is turned on and off again', async () => {
+    await renderEditor({ ...survey, alertOffsets: [10] }, '2026-06-08');
+
+    await setAllDay(true);
+    await setAllDay(false);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
 
   it('has a fixed calendar on a phone that cannot change it', async () => {
     await renderEditor(survey, '2026-06-08', { canChangeEventCalendar: false });
@@ -149,6 +166,32 @@ describe('a recurring event', () => {
 
     expect(screen.getByRole('button', { name: 'All future events' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'This event' })).toBeNull();
+  });
+
+  it('warns that removing the repeat deletes the later events', async () => {
+    await renderEditor(buildSeries('FREQ=WEEKLY'), '2026-03-16');
+
+    await selectOption('Repeat', 'Never');
+    await pressButton('Save');
+
+    expect(screen.getByText(/The events after this one will be deleted/)).toBeOnTheScreen();
+  });
+
+  it('has no editable repeat if the calendar reports no rule for it', async () => {
+    const { services, enterForeground } = await renderEventDetail(
+      buildSeries('FREQ=WEEKLY'),
+      '2026-03-02',
+    );
+    const [details] = await listSavedEvents(services);
+    jest
+      .spyOn(services.calendar, 'getEventDetails')
+      .mockResolvedValue({ ...details, recurrenceRule: null });
+    await enterForeground();
+
+    await pressButton('Edit');
+
+    expect(screen.getByText('Part of a series')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Repeat/ })).toBeNull();
   });
 
   it('stays in the editor without a write if the scope question is cancelled', async () => {

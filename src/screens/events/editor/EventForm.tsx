@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { FormRow } from '../../../components/form/FormRow';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { RowGroup } from '../../../components/RowGroup';
@@ -34,6 +35,8 @@ export function EventForm({ event, defaultValues }: Props): ReactNode {
   });
   const { control } = form;
   const hasInitialTitle = defaultValues.title !== '';
+  // iOS reports no rule for an occurrence that was changed on its own.
+  const isRuleUnknown = !isNew && event.isRecurring && event.recurrenceRule === null;
 
   async function saveValues(values: EventFormValues): Promise<OccurrenceReference | 'cancelled'> {
     const occurrence = isNew
@@ -75,7 +78,13 @@ export function EventForm({ event, defaultValues }: Props): ReactNode {
         />
       </RowGroup>
       <TimingGroup form={form} />
-      <RepeatGroup form={form} savedValues={savedValues} />
+      {isRuleUnknown ? (
+        <RowGroup>
+          <FormRow label="Repeat" value="Part of a series" />
+        </RowGroup>
+      ) : (
+        <RepeatGroup form={form} savedValues={savedValues} />
+      )}
       <RowGroup>
         <EventCalendarRow control={control} isNew={isNew} />
         <AlertRow control={control} savedOffsets={event?.alertOffsets ?? []} />

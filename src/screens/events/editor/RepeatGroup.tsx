@@ -31,7 +31,7 @@ const MODE_OPTIONS: Option<RepeatMode>[] = [
 const INEXPRESSIBLE_OPTION: Option<RepeatMode> = {
   value: 'inexpressible',
   label: 'Original schedule',
-  description: 'As it was set up in another app',
+  description: 'As it was set up',
 };
 
 const FREQUENCY_OPTIONS: Option<Frequency>[] = [

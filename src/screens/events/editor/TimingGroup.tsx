@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { DateTimeRow } from '../../../components/form/DateTimeRow';
 import { SwitchRow } from '../../../components/form/SwitchRow';
@@ -6,40 +6,22 @@ import { RowGroup } from '../../../components/RowGroup';
 import { getStartInstant } from '../../../lib/calendar/occurrences';
 import type { EventTiming } from '../../../lib/calendar/types';
 import { toInstant } from '../../../lib/dates/calendarDate';
-import { getDefaultEventTiming } from '../../../lib/events/defaultTiming';
 import type { EventFormValues } from '../../../lib/events/eventForm';
-import {
-  changeEnd,
-  changeStart,
-  getLastDate,
-  type TimedEventTiming,
-  toAllDayTiming,
-  toTimedTiming,
-} from '../../../lib/events/timing';
-import { useServices } from '../../../services/services';
+import { changeEnd, changeStart, getLastDate } from '../../../lib/events/timing';
+import { useToggleAllDay } from './allDayToggle';
 
 export function TimingGroup({ form }: { form: UseFormReturn<EventFormValues> }): ReactNode {
-  const { clock } = useServices();
   const {
     field: { value: timing, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: 'timing' });
-  const [timesBeforeAllDay, setTimesBeforeAllDay] = useState<TimedEventTiming | null>(null);
 
   function setTiming(newTiming: EventTiming): void {
     onChange(newTiming);
     void form.trigger(['timing', 'recurrence.endDate']);
   }
 
-  function toggleAllDay(): void {
-    if (timing.allDay) {
-      const times = timesBeforeAllDay ?? getDefaultEventTiming(timing.start, clock.getNow());
-      setTiming(toTimedTiming(timing, times));
-    } else {
-      setTimesBeforeAllDay(timing);
-      setTiming(toAllDayTiming(timing));
-    }
-  }
+  const toggleAllDay = useToggleAllDay(form, setTiming);
 
   return (
     <RowGroup>
