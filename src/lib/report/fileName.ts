@@ -1,5 +1,5 @@
-/** Whitespace, dashes, and the characters that a file system or a file URI reserves. */
-const SEPARATOR_PATTERN = /[\s\-–/\\:*?"<>|#%.,]+/g;
+/** Whitespace, dashes and ASCII punctuation, much of which a file system or a file URI reserves. */
+const SEPARATOR_PATTERN = /[\s–!-/:-@[-`{-~]+/g;
 
 /** At 4 bytes a code point, this keeps the file name below the limit of 255 bytes. */
 const MAX_NAME_LENGTH = 40;

@@ -1,20 +1,27 @@
 import type { Markup } from './markup';
 
+export const PAGE_MARGIN_POINTS = 40;
+
 export type ReportColors = Record<
   'text' | 'secondary' | 'outline' | 'screen' | 'car' | 'warning',
   string
 >;
 
-/** Rows are grids, because WebKit honours `break-inside` on blocks but not on table rows. */
+/**
+ * Rows are grids, because WebKit honours `break-inside` on blocks but not on table rows. The
+ * `@supports` condition excludes iOS, where the print renderer adds the page margin itself.
+ */
 export function renderStyles(colors: ReportColors): Markup {
   return {
     source: `<style>
-@page {
-  margin: 40pt;
-  @bottom-right {
-    content: "Page " counter(page) " of " counter(pages);
-    font: 7.5pt system-ui, sans-serif;
-    color: ${colors.secondary};
+@supports not (-webkit-touch-callout: none) {
+  @page {
+    margin: ${PAGE_MARGIN_POINTS}pt;
+    @bottom-right {
+      content: "Page " counter(page) " of " counter(pages);
+      font: 7.5pt system-ui, sans-serif;
+      color: ${colors.secondary};
+    }
   }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { PAGE_MARGIN_POINTS } from '../../lib/report/reportStyles';
 import type { FileService, PickedFile } from '../files';
 
 const SHARING_OPTIONS = {
@@ -14,7 +15,12 @@ const SHARING_OPTIONS = {
 const PDF_PAGE = {
   width: 595,
   height: 842,
-  margins: { top: 40, right: 40, bottom: 40, left: 40 },
+  margins: {
+    top: PAGE_MARGIN_POINTS,
+    right: PAGE_MARGIN_POINTS,
+    bottom: PAGE_MARGIN_POINTS,
+    left: PAGE_MARGIN_POINTS,
+  },
 };
 
 async function pickFile(): Promise<PickedFile | null> {

@@ -72,7 +72,7 @@ it.each([
 
 describe('getReportFileName', () => {
   it('replaces reserved characters', () => {
-    expect(getReportFileName('../Zoë: 50% "EV"', 'June 2026')).toBe(
+    expect(getReportFileName('../Zoë: [50%] ^"EV"', 'June 2026')).toBe(
       'mileage-zoë-50-ev-june-2026.pdf',
     );
   });
