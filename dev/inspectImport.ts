@@ -2,7 +2,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { parseFile } from '../src/lib/import/parseFile';
 import { ImportRefusal } from '../src/lib/import/problems';
 import type { Answers } from '../src/lib/import/questions';
@@ -43,7 +43,7 @@ function parseCommandLine(): { path: string; answers: Answers } {
     volumeUnit: values['volume-unit'],
     gallonUnit: values['gallon-unit'],
   });
-  if (error) throw new Error(`${z.prettifyError(error)}\n${USAGE}`);
+  if (error) throw new Error([...error.issues.map((issue) => issue.message), USAGE].join('\n'));
   const [path] = positionals;
   if (!path || positionals.length > 1) throw new Error(USAGE);
   // npm runs a script in the project's root, and passes the caller's directory in INIT_CWD.

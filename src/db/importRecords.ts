@@ -1,9 +1,11 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { countNewRecords, planImport, type VehiclePlan } from '../lib/import/plan';
 import type { Answers } from '../lib/import/questions';
 import { type FileContent, readContent } from '../lib/import/readContent';
 import type { ParsedFile } from '../lib/import/tables';
 import type { TargetOptions } from '../lib/import/targets';
-import { insertRows, type Orm } from './database';
+import type { Orm } from './database';
 import { costs, refuels, trips } from './schema/vehicles';
 import { listVehicleLogs } from './vehicleLogs';
 import { listVehicles, saveVehicle } from './vehicles/vehicles';
@@ -32,6 +34,21 @@ export async function previewImport(
   return { ...content, plans: await planImport(content.sourceLogs, storedLogs, choices) };
 }
 
+/**
+ * Binds all `rows` as one JSON parameter, which is several times faster than a parameter for each
+ * cell. SQLite's parsing can change the last bit of a number, so use it only for numbers from text.
+ */
+async function insertAsJson<Table extends SQLiteTable>(
+  orm: Orm,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  const cells = Object.keys(getTableColumns(table)).map((key) => sql`value ->> ${key}`);
+  await orm
+    .insert(table)
+    .select(sql`select ${sql.join(cells, sql`, `)} from json_each(${JSON.stringify(rows)})`);
+}
+
 /** Saves the new records and returns the ids of their vehicles. Call it in a transaction. */
 export async function saveImport(
   orm: Orm,
@@ -56,7 +73,7 @@ export async function saveImport(
         const rows = records
           .slice(offset, offset + RECORDS_PER_PROGRESS_STEP)
           .map((record) => ({ ...record, id: generateId(), vehicleId }));
-        await insertRows(orm, table, rows);
+        await insertAsJson(orm, table, rows);
         savedCount += rows.length;
         onProgress(savedCount / totalCount);
       }

@@ -47,7 +47,7 @@ export function RefuelRow({ refuel, fuelType, caption, ...accessibilityProps }: 
         formatters.formatAmount(refuel.totalPrice),
       ])}
       subtitle={joinDetails([caption, formatters.formatDistance(refuel.odometer)])}
-      value={figure ? formatters.formatConsumptionValue(figure.litresPer100Km, fuelType) : '—'}
+      value={figure ? formatters.formatConsumptionValue(figure, fuelType) : '—'}
       valueCaption={refuel.needsReview ? 'Needs review' : figureCaption}
       onPress={() => navigation.navigate('RefuelEditor', { refuelId: refuel.id })}
       {...accessibilityProps}

@@ -9,7 +9,7 @@ import {
 import { createTestDatabase } from '../../../test/database';
 import { importText, listStoredLogs, parseText } from '../../../test/importText';
 import { assertProperty } from '../../../test/property';
-import { setTimeZone } from '../../../test/timeZone';
+import { setTimeZone, TIME_ZONES } from '../../../test/timeZone';
 import { ImportRefusal } from '../../lib/import/problems';
 import { exportRecords } from '../exportRecords';
 import { previewImport } from '../importRecords';
@@ -52,14 +52,15 @@ it.each(Object.keys(FILES))('adds nothing when %s is imported again', async (nam
   expect(await listStoredLogs(database)).toEqual(expectedLogs);
 });
 
-it('adds no refuel when a file is imported again in another time zone', async () => {
+it.each(TIME_ZONES)('adds nothing when a file is imported again in %s', async (timeZone) => {
   const database = await createTestDatabase();
-  await importText(database, FUELLY_FILE);
+  await importText(database, FUELIO_FILE);
+  const expectedLogs = await listStoredLogs(database);
 
-  setTimeZone('Pacific/Auckland');
-  await importText(database, FUELLY_FILE);
+  setTimeZone(timeZone);
+  await importText(database, FUELIO_FILE);
 
-  expect((await listStoredLogs(database))[0].refuels).toHaveLength(3);
+  expect(await listStoredLogs(database)).toEqual(expectedLogs);
 });
 
 it('keeps gallons and their price through import, export and a repeated import', async () => {

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, not } from 'drizzle-orm';
 import type { Instant } from '../../lib/dates/calendarDate';
 import type { Trip, Vehicle } from '../../lib/vehicles/types';
 import type { Orm } from '../database';
@@ -25,6 +25,7 @@ async function findLastTrip(
 /**
  * Returns the reading of the last trip or the last refuel up to and including `until`, whichever is
  * higher: a refuel during a trip has the later date but the lower reading. Null if there is neither.
+ * A refuel that needs review is ignored.
  */
 export async function findLastReading(
   orm: Orm,
@@ -35,7 +36,9 @@ export async function findLastReading(
   const [refuel] = await orm
     .select({ odometer: refuels.odometer })
     .from(refuels)
-    .where(and(eq(refuels.vehicleId, vehicleId), lte(refuels.date, until)))
+    .where(
+      and(eq(refuels.vehicleId, vehicleId), lte(refuels.date, until), not(refuels.needsReview)),
+    )
     .orderBy(desc(refuels.date), desc(refuels.odometer))
     .limit(1);
   return trip || refuel ? Math.max(trip?.odoEnd ?? 0, refuel?.odometer ?? 0) : null;

@@ -25,7 +25,7 @@ const SERIAL_DATE = /^([2-6]\d{4})(?:[.,](\d+))?$/;
 const SECONDS_PER_DAY = 86_400;
 
 const TIME_START = /,?[\sT](?=\d\d?:)/;
-const TIME = /^([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?\s?([ap]m)?$/i;
+const TIME = /^([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?\s?(?:([ap])\.?\s?m\.?)?$/i;
 
 function splitDateTime(text: string): { dateText: string; timeText: string } {
   const [dateText = '', timeText = ''] = text.split(TIME_START);
@@ -69,7 +69,7 @@ function parseTime(text: string): TimeParts | null {
   if (text === '') return DEFAULT_TIME;
   const [, hourText, minuteText, secondText = '0', meridiem] = TIME.exec(text) ?? [];
   if (!hourText) return null;
-  const meridiemOffset = meridiem?.toLowerCase() === 'pm' ? 12 : 0;
+  const meridiemOffset = meridiem?.toLowerCase() === 'p' ? 12 : 0;
   const hour = meridiem ? (Number(hourText) % 12) + meridiemOffset : Number(hourText);
   return [hour, Number(minuteText), Number(secondText)];
 }

@@ -1,61 +1,114 @@
-import { getMinuteOfDay, type Instant, toCalendarDate } from '../dates/calendarDate';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import type { Instant } from '../dates/calendarDate';
 import type { CostItem, Refuel, Trip } from '../vehicles/types';
 import { forEachInBatches } from './batches';
 import type { RecordLists } from './vehicleLog';
 
+/** The offsets of any two time zones differ by a multiple of this. */
+const TIME_ZONE_STEP_MINUTES = 15;
+
+type DatedRecord = { date: Instant };
+
+/** Two records match if their keys are equal and their dates differ by less than `windowMs`. */
+type MatchRule<Item> = { getKey: (item: Item) => string; windowMs: number };
+
 /** The first rounding removes a unit conversion's error, which could otherwise tip the second. */
-function getNumberKey(value: number): string {
-  return Number(value.toFixed(6)).toFixed(2);
+function getNumbersKey(...values: number[]): string {
+  return values.map((value) => Number(value.toFixed(6)).toFixed(2)).join(' ');
 }
 
-function getTimeKey(date: Instant): string {
-  return `${toCalendarDate(date)} ${getMinuteOfDay(date)}`;
+function getEpochMinute({ date }: DatedRecord): number {
+  return Math.floor(date / millisecondsInMinute);
 }
 
-// A reading identifies a record better than its time, which depends on the phone's time zone.
-function getRefuelKey({ date, odometer, litres }: Refuel): string {
-  return `${odometer > 0 ? getNumberKey(odometer) : getTimeKey(date)} ${getNumberKey(litres)}`;
-}
-
-/** Still matches after the user has corrected the reading of a refuel marked for review. */
-function getPurchaseKey({ date, litres, totalPrice }: Refuel): string {
-  return `${getTimeKey(date)} ${getNumberKey(litres)} ${getNumberKey(totalPrice)}`;
-}
-
-function getTripKey({ date, odoStart, odoEnd }: Trip): string {
-  return `${getNumberKey(odoStart)} ${odoEnd > odoStart ? getNumberKey(odoEnd) : getTimeKey(date)}`;
-}
-
-function getCostKey({ date, amount }: CostItem): string {
-  return `${getTimeKey(date)} ${getNumberKey(amount)}`;
-}
-
-/** Returns `items` without one item for each of `otherItems` that has the same key. */
-async function omitMatches<Item>(
-  items: Item[],
-  otherItems: Item[],
+/**
+ * Matches at the same minute, and then at the same local time in another time zone: a file has
+ * local times, so their instants depend on where the phone was at each import.
+ */
+function createTimeRules<Item extends DatedRecord>(
   getKey: (item: Item) => string,
-): Promise<Item[]> {
-  if (items.length === 0 || otherItems.length === 0) return items;
-  const unmatchedCounts = new Map<string, number>();
-  await forEachInBatches(otherItems, (item) => {
-    const key = getKey(item);
-    unmatchedCounts.set(key, (unmatchedCounts.get(key) ?? 0) + 1);
-  });
-  const remainingItems: Item[] = [];
-  await forEachInBatches(items, (item) => {
-    const key = getKey(item);
-    const unmatchedCount = unmatchedCounts.get(key) ?? 0;
-    if (unmatchedCount > 0) unmatchedCounts.set(key, unmatchedCount - 1);
-    else remainingItems.push(item);
-  });
-  return remainingItems;
+  getDetails: (item: Item) => string | null,
+): MatchRule<Item>[] {
+  return [
+    { getKey: (item) => `${getKey(item)} ${getEpochMinute(item)}`, windowMs: Infinity },
+    {
+      getKey: (item) =>
+        `${getKey(item)} ${getEpochMinute(item) % TIME_ZONE_STEP_MINUTES} ${getDetails(item)}`,
+      windowMs: millisecondsInDay,
+    },
+  ];
 }
 
-async function omitStoredRefuels(refuels: Refuel[], storedRefuels: Refuel[]): Promise<Refuel[]> {
-  const unmatchedRefuels = await omitMatches(refuels, storedRefuels, getRefuelKey);
-  const unmatchedStoredRefuels = await omitMatches(storedRefuels, refuels, getRefuelKey);
-  return omitMatches(unmatchedRefuels, unmatchedStoredRefuels, getPurchaseKey);
+// A record without readings has its id as the first key, which leaves it to the time rules.
+const REFUEL_RULES: MatchRule<Refuel>[] = [
+  {
+    getKey: ({ id, odometer, litres }) => (odometer > 0 ? getNumbersKey(odometer, litres) : id),
+    windowMs: Infinity,
+  },
+  // These still match after the user has corrected the reading of a refuel marked for review.
+  ...createTimeRules<Refuel>(
+    ({ litres, totalPrice }) => getNumbersKey(litres, totalPrice),
+    (refuel) => refuel.station,
+  ),
+];
+
+const TRIP_RULES: MatchRule<Trip>[] = [
+  {
+    getKey: ({ id, odoStart, odoEnd }) =>
+      odoEnd > odoStart ? getNumbersKey(odoStart, odoEnd) : id,
+    windowMs: Infinity,
+  },
+  ...createTimeRules<Trip>(
+    ({ odoStart, odoEnd }) => getNumbersKey(odoStart, odoEnd),
+    (trip) => trip.toPlace,
+  ),
+];
+
+const COST_RULES = createTimeRules<CostItem>(
+  (cost) => getNumbersKey(cost.amount),
+  (cost) => `${cost.category} ${cost.notes}`,
+);
+
+function sortByDate<Item extends DatedRecord>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => first.date - second.date);
+}
+
+/** Returns the members of all pairs that `rule` finds. A record belongs to one pair at most. */
+async function findMatches<Item extends DatedRecord>(
+  items: Item[],
+  storedItems: Item[],
+  { getKey, windowMs }: MatchRule<Item>,
+): Promise<Set<Item>> {
+  // The oldest record is on top of each stack.
+  const stacksByKey = new Map<string, Item[]>();
+  await forEachInBatches(sortByDate(storedItems).reverse(), (storedItem) => {
+    const key = getKey(storedItem);
+    const stack = stacksByKey.get(key) ?? [];
+    stack.push(storedItem);
+    stacksByKey.set(key, stack);
+  });
+
+  const matches = new Set<Item>();
+  await forEachInBatches(sortByDate(items), (item) => {
+    const stack = stacksByKey.get(getKey(item)) ?? [];
+    let candidate = stack.pop();
+    while (candidate && item.date - candidate.date >= windowMs) candidate = stack.pop();
+    if (!candidate) return;
+    if (candidate.date - item.date < windowMs) matches.add(item).add(candidate);
+    else stack.push(candidate);
+  });
+  return matches;
+}
+
+async function omitMatches<Item extends DatedRecord>(
+  items: Item[],
+  storedItems: Item[],
+  [rule, ...otherRules]: MatchRule<Item>[],
+): Promise<Item[]> {
+  if (!rule || items.length === 0 || storedItems.length === 0) return items;
+  const matches = await findMatches(items, storedItems, rule);
+  const isUnmatched = (item: Item): boolean => !matches.has(item);
+  return omitMatches(items.filter(isUnmatched), storedItems.filter(isUnmatched), otherRules);
 }
 
 /** Each stored record cancels one equal record of `source`, so repeats within a file survive. */
@@ -64,8 +117,8 @@ export async function omitStoredRecords(
   stored: RecordLists,
 ): Promise<RecordLists> {
   return {
-    refuels: await omitStoredRefuels(source.refuels, stored.refuels),
-    costs: await omitMatches(source.costs, stored.costs, getCostKey),
-    trips: await omitMatches(source.trips, stored.trips, getTripKey),
+    refuels: await omitMatches(source.refuels, stored.refuels, REFUEL_RULES),
+    costs: await omitMatches(source.costs, stored.costs, COST_RULES),
+    trips: await omitMatches(source.trips, stored.trips, TRIP_RULES),
   };
 }

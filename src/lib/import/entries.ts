@@ -91,10 +91,11 @@ function readRefuelFields(
   const unit = resolveUnit(context, description);
   // An app derives a negative distance from readings that are out of order.
   const hasDistance = /^\d/.test(row.getText('distance'));
-  const hasOnlyDistance = hasDistance && row.getText('odometer') === '';
+  // An app that has a distance column can log a refuel without a reading.
+  const isReadingOmitted = row.getHeader('distance') !== '' && row.getText('odometer') === '';
   return {
     kind: 'refuel',
-    odometer: hasOnlyDistance ? 0 : readKilometres(context, 'odometer', distanceUnit),
+    odometer: isReadingOmitted ? 0 : readKilometres(context, 'odometer', distanceUnit),
     distanceKm: hasDistance ? readKilometres(context, 'distance', distanceUnit) : 0,
     litres: quantity * QUANTITY_FACTORS[unit],
     unit,

@@ -34,10 +34,10 @@ export const findQuantityUnit = createMatcher<QuantityUnit>([
 export const findFuel = createMatcher<Fuel>([
   ['adBlue', /ad ?blue|\barla\b/],
   ['electric', /ele[ck]?t+ri|strom|электр/],
-  ['cng', /\b(cng|gnv|gnc)\b|meth?an[eo]?\b|erdgas|natural|метан/],
+  ['cng', /\b(cng|gnv|gnc)\b|meth?an[eo]?\b|erdgas|natural gas|gas natural|метан/],
   ['lpg', /\b(lpg|glp|gpl)\b|autogas|propan|пропан|^газ$/],
   ['diesel', /diesel|gasoleo|gasolio|gazole|дизел|^дт$/],
-  ['petrol', /gasolin|petrol|ben[zs][iy]n|essence|бензин/],
+  ['petrol', /gasolin|petrol|ben[zs][iy]n|essence|natural ?\d|бензин/],
 ]);
 
 export const findCostCategory = createMatcher<CostCategory>([

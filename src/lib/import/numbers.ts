@@ -6,7 +6,7 @@ import type { Notation, ResolveQuestion } from './questions';
 type DecimalSeparator = Notation['decimalSeparator'];
 
 const MAX_VALUE = 999_999_999;
-const CURRENCY_SYMBOL = /[$€£¥₹]/;
+const CURRENCY_SYMBOL = /[A-Z]{0,2}\$|[€£¥₹₽₩₺₪₱₴฿]|(Rs|kr)\.?|zł|Kč/;
 const THREE_DIGIT_GROUP = /[.,]\d{3}(?!\d)/;
 const EXPONENT_NUMBER = /^\d+([.,]\d+)?e[+-]?\d+$/i;
 

@@ -1,6 +1,9 @@
-// Each function takes one vehicle's refuels in file order.
+// A parameter named `refuels` holds one vehicle's refuels in file order.
 import { sumBy } from '../collections';
 import type { RefuelEntry } from './entries';
+
+/** A trip meter that was reset late explains a smaller difference. */
+const MAX_UNLOGGED_KM = 200;
 
 /**
  * Flags the later of the two refuels around each of the ascending `skippedLines`. Otherwise the
@@ -22,7 +25,7 @@ export function flagSkippedRefuels(refuels: RefuelEntry[], skippedLines: number[
 }
 
 /** Refuels with the same date keep the sequence that the file gives them. */
-function sortOldestFirst(refuels: RefuelEntry[]): RefuelEntry[] {
+export function sortOldestFirst(refuels: RefuelEntry[]): RefuelEntry[] {
   const isOldestFirst = (refuels[0]?.date ?? 0) < (refuels.at(-1)?.date ?? 0);
   const lineDirection = isOldestFirst ? 1 : -1;
   return [...refuels].sort(
@@ -37,13 +40,26 @@ function findStartOdometer(sortedRefuels: RefuelEntry[]): number {
   return Math.max(0, (sortedRefuels[knownIndex]?.odometer ?? 0) - drivenKm);
 }
 
-/** Returns `refuels` oldest first, with a reading for those logged by trip distance alone. */
+/**
+ * Returns `refuels` oldest first, with a reading for those logged by trip distance alone. A reading
+ * that no distance leads to or from stays 0.
+ */
 export function deriveOdometers(refuels: RefuelEntry[]): RefuelEntry[] {
   const sortedRefuels = sortOldestFirst(refuels);
-  if (!refuels.some(({ distanceKm }) => distanceKm > 0)) return sortedRefuels;
   let odometer = findStartOdometer(sortedRefuels);
-  return sortedRefuels.map((refuel) => {
+  return sortedRefuels.map((refuel, index) => {
     odometer = refuel.odometer || odometer + refuel.distanceKm;
-    return { ...refuel, odometer };
+    const nextDistanceKm = sortedRefuels[index + 1]?.distanceKm ?? 0;
+    return refuel.distanceKm > 0 || nextDistanceKm > 0 ? { ...refuel, odometer } : refuel;
+  });
+}
+
+/** Flags each of `sortedRefuels` whose odometer has advanced far more than its trip distance. */
+export function flagUnloggedRefuels(sortedRefuels: RefuelEntry[]): RefuelEntry[] {
+  return sortedRefuels.map((refuel, index) => {
+    const previousOdometer = sortedRefuels[index - 1]?.odometer;
+    if (!previousOdometer || refuel.distanceKm === 0) return refuel;
+    const unloggedKm = refuel.odometer - previousOdometer - refuel.distanceKm;
+    return unloggedKm > MAX_UNLOGGED_KM ? { ...refuel, isPreviousRefuelMissing: true } : refuel;
   });
 }

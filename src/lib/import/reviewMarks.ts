@@ -1,4 +1,4 @@
-import { findOdometerConflict } from '../vehicles/refuelOrder';
+import { findBlankReadings, findOdometerConflict } from '../vehicles/refuelOrder';
 import type { Refuel } from '../vehicles/types';
 
 function isInOrder(earlier: Refuel | undefined, later: Refuel | undefined): boolean {
@@ -6,13 +6,16 @@ function isInOrder(earlier: Refuel | undefined, later: Refuel | undefined): bool
   return findOdometerConflict(later.odometer, { previous: earlier, next: null }) === null;
 }
 
-/** Sets `needsReview` on one new refuel of each consecutive pair whose odometer does not rise. */
+/**
+ * Sets `needsReview` on one new refuel of each consecutive pair whose odometer does not rise, and
+ * on each new refuel without a reading.
+ */
 export function markForReview(newRefuels: Refuel[], storedRefuels: Refuel[]): Refuel[] {
   const storedRefuelSet = new Set(storedRefuels);
   const sequence = [...storedRefuels, ...newRefuels].sort(
     (first, second) => first.date - second.date || first.odometer - second.odometer,
   );
-  const markedRefuels = new Set<Refuel>();
+  const markedRefuels = findBlankReadings(sequence);
   for (const [index, later] of sequence.entries()) {
     const earlier = sequence[index - 1];
     if (!earlier || isInOrder(earlier, later)) continue;

@@ -8,7 +8,7 @@ import {
 import type { Entry } from './entries';
 import { findMostFrequent } from './frequency';
 import type { VehicleRows } from './readRows';
-import { deriveOdometers, flagSkippedRefuels } from './refuelSequence';
+import { deriveOdometers, flagSkippedRefuels, flagUnloggedRefuels } from './refuelSequence';
 import type { RecordLists, VehicleLog } from './vehicleLog';
 
 const DEFAULT_VEHICLE_NAME = 'Imported vehicle';
@@ -48,19 +48,18 @@ function createRecords(
   const refuelEntries = entries.filter((entry) => entry.kind === 'refuel');
   const costEntries = entries.filter((entry) => entry.kind === 'cost');
   const tripEntries = entries.filter((entry) => entry.kind === 'trip');
+  const sortedRefuels = deriveOdometers(flagSkippedRefuels(refuelEntries, skippedRefuelLines));
   return {
-    refuels: deriveOdometers(flagSkippedRefuels(refuelEntries, skippedRefuelLines)).map(
-      (entry) => ({
-        ...getCommonFields(entry),
-        odometer: entry.odometer,
-        litres: entry.litres,
-        totalPrice: entry.amount,
-        fullTank: entry.fullTank,
-        station: entry.station,
-        isPreviousRefuelMissing: entry.isPreviousRefuelMissing,
-        needsReview: false,
-      }),
-    ),
+    refuels: flagUnloggedRefuels(sortedRefuels).map((entry) => ({
+      ...getCommonFields(entry),
+      odometer: entry.odometer,
+      litres: entry.litres,
+      totalPrice: entry.amount,
+      fullTank: entry.fullTank,
+      station: entry.station,
+      isPreviousRefuelMissing: entry.isPreviousRefuelMissing,
+      needsReview: false,
+    })),
     costs: costEntries.map((entry) => ({
       ...getCommonFields(entry),
       category: entry.category,

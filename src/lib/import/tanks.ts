@@ -4,6 +4,7 @@ import type { CostEntry, Entry, RefuelEntry, ResolvedUnit } from './entries';
 import { findMostFrequent } from './frequency';
 import type { Fuel } from './keywords';
 import type { Adjustment } from './problems';
+import { sortOldestFirst } from './refuelSequence';
 
 const FUEL_LABELS: Record<Fuel, string> = {
   ...FUEL_TYPE_LABELS,
@@ -42,21 +43,42 @@ function convertToCost(refuel: RefuelEntry): CostEntry {
 }
 
 /**
+ * Returns the `keptRefuels` whose distance was partly driven on another fuel: all of them if they
+ * are not the majority of `refuels`, and otherwise those that follow a refuel of another fuel.
+ */
+function findMixedFuelRefuels(
+  refuels: RefuelEntry[],
+  keptRefuels: Set<RefuelEntry>,
+): Set<RefuelEntry> {
+  const sequence = sortOldestFirst(refuels.filter(({ fuel }) => fuel !== 'adBlue'));
+  if (keptRefuels.size <= sequence.length / 2) return keptRefuels;
+  return new Set(
+    sequence.filter((refuel, index) => {
+      const previous = sequence[index - 1];
+      return keptRefuels.has(refuel) && previous !== undefined && !keptRefuels.has(previous);
+    }),
+  );
+}
+
+/**
  * A vehicle has one tank. This keeps the refuels of the most used tank, and turns the others into
  * costs, so that their price counts and their quantity is never added to that of another fuel.
  */
 export function separateTanks(entries: Entry[]): { entries: Entry[]; adjustments: Adjustment[] } {
-  const mainTankKey = findMostFrequent(
-    entries.flatMap((entry) =>
-      entry.kind === 'refuel' && !findUnstorableCode(entry) ? getTankKey(entry) : [],
-    ),
+  const refuels = entries.filter((entry) => entry.kind === 'refuel');
+  const storableRefuels = refuels.filter((refuel) => !findUnstorableCode(refuel));
+  const mainTankKey = findMostFrequent(storableRefuels.map(getTankKey));
+  const keptRefuels = new Set(
+    storableRefuels.filter((refuel) => getTankKey(refuel) === mainTankKey),
   );
+  const mixedFuelRefuels = findMixedFuelRefuels(refuels, keptRefuels);
+
   const adjustments: Adjustment[] = [];
   const separatedEntries = entries.map((entry) => {
     if (entry.kind !== 'refuel') return entry;
-    const unstorableCode = findUnstorableCode(entry);
-    if (!unstorableCode && getTankKey(entry) === mainTankKey) return entry;
-    adjustments.push({ code: unstorableCode ?? 'otherTank', line: entry.line });
+    if (mixedFuelRefuels.has(entry)) return { ...entry, isPreviousRefuelMissing: true };
+    if (keptRefuels.has(entry)) return entry;
+    adjustments.push({ code: findUnstorableCode(entry) ?? 'otherTank', line: entry.line });
     return convertToCost(entry);
   });
   return { entries: separatedEntries, adjustments };

@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { createRange } from '../collections';
 import type { Instant } from '../dates/calendarDate';
-import { calculateAverageConsumption, type ConsumptionFigure } from './consumption';
+import { calculateAverageConsumption, type FullTankInterval } from './consumption';
 
 const VALUE_TICK_COUNT = 2;
 /** Keeps the ticks of a nearly constant series distinct at one fraction digit. */
@@ -20,15 +20,15 @@ type LineChartLayout = {
   dateTicks: { date: Instant; x: number }[];
 };
 
-/** Averages runs of consecutive `figures`, so that at most `maxPointCount` points remain. */
-export function downsampleFigures(
-  figures: readonly ConsumptionFigure[],
+/** Averages runs of consecutive `intervals`, so that at most `maxPointCount` points remain. */
+export function downsampleIntervals(
+  intervals: readonly FullTankInterval[],
   maxPointCount: number,
 ): ChartPoint[] {
-  const runLength = Math.ceil(figures.length / maxPointCount);
+  const runLength = Math.ceil(intervals.length / maxPointCount);
   const points: ChartPoint[] = [];
-  for (let offset = 0; offset < figures.length; offset += runLength) {
-    const run = figures.slice(offset, offset + runLength);
+  for (let offset = 0; offset < intervals.length; offset += runLength) {
+    const run = intervals.slice(offset, offset + runLength);
     const value = calculateAverageConsumption(run);
     if (value !== null) points.push({ date: Math.max(...run.map(({ date }) => date)), value });
   }

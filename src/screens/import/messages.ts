@@ -40,9 +40,9 @@ export function describeSkip(reason: SkipReason): string {
 export function describeAdjustment(adjustment: Adjustment): string {
   switch (adjustment.code) {
     case 'otherTank':
-      return 'Fuel for a second tank. It’s kept as a cost, outside the consumption.';
+      return 'Fuel for a second tank. It’s kept as a cost, and that stretch has no consumption figure.';
     case 'unsupportedUnit':
-      return 'Gas sold by the kilogram or cubic metre. It’s kept as a cost, outside the consumption.';
+      return 'Gas sold by the kilogram or cubic metre. It’s kept as a cost, and that stretch has no consumption figure.';
     case 'notFuel':
       return 'AdBlue isn’t fuel, so it’s kept as a cost.';
     case 'foreignCurrency':

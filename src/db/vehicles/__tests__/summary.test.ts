@@ -31,6 +31,19 @@ it('measures the distance from the lowest reading if none precedes the period', 
   expect(summary.distanceKm).toBe(400);
 });
 
+it('ignores the readings that need review, in and before the period', async () => {
+  const summary = await summarizeJune({
+    refuels: [
+      buildRefuel({ date: IN_MAY, odometer: 0, needsReview: true }),
+      buildRefuel({ odometer: 10_000 }),
+      buildRefuel({ odometer: 105_000, needsReview: true }),
+      buildRefuel({ odometer: 11_000 }),
+    ],
+  });
+
+  expect(summary.distanceKm).toBe(1000);
+});
+
 it('has no distance and no cost per km in a period without readings', async () => {
   const summary = await summarizeJune({
     trips: [buildTrip({ date: IN_MAY })],

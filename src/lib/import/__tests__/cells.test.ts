@@ -16,6 +16,7 @@ describe('dates', () => {
     ['2025/03/14T08:05:09', '2025-03-14T08:05:09'],
     ['04.03.2025', '2025-03-04T12:00'],
     ['3/14/25 12:05 AM', '2025-03-14T00:05'],
+    ['3/14/25 5:45 p.m.', '2025-03-14T17:45'],
     ['14/03/98', '1998-03-14T12:00'],
     ['03/03/2025', '2025-03-03T12:00'],
     ['14-Mar-25', '2025-03-14T12:00'],
@@ -75,14 +76,20 @@ describe('dates', () => {
 });
 
 describe('numbers', () => {
-  it.each(['1234.5', '"1234,5"', '"1,234.50"', '"1.234,50"', '"1\u00a0234,5 €"', '1.2345E+03'])(
-    'reads the price %s',
-    async (price) => {
-      const { refuels } = await readText(buildRefuelsCsv([{ price }]));
+  it.each([
+    '1234.5',
+    '"1234,5"',
+    '"1,234.50"',
+    '"1.234,50"',
+    '"1\u00a0234,5 €"',
+    '1.2345E+03',
+    'CA$1234.50',
+    'Rs. 1234.50',
+  ])('reads the price %s', async (price) => {
+    const { refuels } = await readText(buildRefuelsCsv([{ price }]));
 
-      expect(refuels[0].totalPrice).toBe(1234.5);
-    },
-  );
+    expect(refuels[0].totalPrice).toBe(1234.5);
+  });
 
   it.each([
     ['abc', 'notANumber'],

@@ -58,6 +58,12 @@ it('keeps the second fuel of a row as a cost', async () => {
   expect(costs).toMatchObject([{ amount: 700, notes: 'LPG · 28 L · 20000 km' }]);
 });
 
+it('takes the Czech fuel name Natural 95 for petrol', async () => {
+  const { refuels } = await readText(DRIVVO_FILE.replaceAll('Diesel', 'Natural 95'));
+
+  expect(refuels).toHaveLength(3);
+});
+
 it('reads a service', async () => {
   const { costs } = await readText(DRIVVO_FILE);
 

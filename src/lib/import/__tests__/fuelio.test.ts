@@ -1,5 +1,6 @@
 import { FUELIO_FILE, FUELIO_LOG_HEADER } from '../../../../test/builders/importFiles';
 import { readText } from '../../../../test/importText';
+import { calculateTotals } from '../totals';
 
 function addLogRow(file: string, row: string) {
   return file.replace('"## CostCategories"', `${row}\n$&`);
@@ -72,6 +73,41 @@ it('takes the refuels of the tank in litres if the other is in kilograms', async
   const { refuels } = await readText(addLogRow(gasFile, '2025-03-10,20200,9,1,18,,,,,,0,2,110'));
 
   expect(refuels).toMatchObject([{ litres: 9 }]);
+});
+
+it('takes the kind of gallon from the vehicle', async () => {
+  const text = FUELIO_FILE.replace('(litres)', '(gallons)').replace('"Van","","0","0"', 'Van,,0,2');
+
+  expect((await readText(text)).refuels[0].litres).toBeCloseTo(181.844);
+});
+
+describe('the consumption of a vehicle with two fuels', () => {
+  const TANK_CELLS = { petrol: '1,110', lpg: '2,401', cng: '2,501' };
+
+  /** Each of `fuels` is a full tank of 40, a day and 500 km after the previous one. */
+  async function getConsumption(fuels: (keyof typeof TANK_CELLS)[]) {
+    const rows = fuels.map(
+      (fuel, index) =>
+        `2025-03-${10 + index},${1000 + index * 500},40,1,80,,,,,,0,${TANK_CELLS[fuel]}`,
+    );
+    return calculateTotals(await readText([FUELIO_LOG_HEADER, ...rows].join('\n'))).litresPer100Km;
+  }
+
+  it('is absent if the main fuel cannot be stored', async () => {
+    expect(await getConsumption(['cng', 'petrol', 'petrol', 'cng', 'cng'])).toBeNull();
+  });
+
+  it('excludes an interval in which the other fuel was bought', async () => {
+    expect(await getConsumption(['petrol', 'petrol', 'lpg', 'petrol'])).toBeCloseTo(8);
+  });
+});
+
+it('calculates no consumption across an excluded distance', async () => {
+  const log = await readText(
+    'Data,Odo (km),Fuel (litres),Full,ExcludeDistance\n2025-03-04,1000,40,1,0.0\n2025-03-14,2000,40,1,500.0',
+  );
+
+  expect(calculateTotals(log).litresPer100Km).toBeNull();
 });
 
 it('maps a built-in cost category by its id', async () => {

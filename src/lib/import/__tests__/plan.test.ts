@@ -1,5 +1,5 @@
 import { buildRefuelsCsv, DRIVVO_FILE } from '../../../../test/builders/importFiles';
-import { buildRefuel, buildVehicle } from '../../../../test/builders/vehicles';
+import { buildCost, buildRefuel, buildVehicle } from '../../../../test/builders/vehicles';
 import { readText } from '../../../../test/importText';
 import type { Refuel, Vehicle } from '../../vehicles/types';
 import { planImport } from '../plan';
@@ -88,6 +88,16 @@ describe('duplicates', () => {
     expect(plan.newRecords.refuels).toHaveLength(2);
   });
 
+  it('keeps a cost that repeats a stored one a day later', async () => {
+    const storedCost = buildCost({ date: '2025-03-04T12:00', category: 'parking', amount: 5 });
+
+    const [plan] = await planText('Date,Vehicle,Category,Amount\n2025-03-05,Van,Parking,5', [
+      { ...buildLog(VAN), costs: [storedCost] },
+    ]);
+
+    expect(plan.newRecords.costs).toHaveLength(1);
+  });
+
   it('omits a refuel whose reading the user has corrected since', async () => {
     const text = buildRefuelsCsv([{ date: '2025-03-04 08:05', odometer: 200_000 }]);
     const correctedRefuel = buildRefuel({
@@ -107,6 +117,7 @@ describe('review marks', () => {
     ['no reading of a rising sequence', [100, 200, 300], []],
     ['the second of two equal readings', [100, 200, 200, 300], [2]],
     ['a reading that is too low', [100, 200, 30, 400], [2]],
+    ['a blank first reading', [0, 20_000, 20_500], [0]],
     ['a reading that is too high', [100, 2000, 300, 400], [1]],
   ])('marks %s', async (_, readings, expectedIndexes) => {
     const [plan] = await planText(buildRefuelsCsv(readings.map((odometer) => ({ odometer }))));

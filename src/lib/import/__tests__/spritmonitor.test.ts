@@ -35,6 +35,18 @@ it('calculates no consumption across an invalid refuel', async () => {
   expect(calculateTotals(log).litresPer100Km).toBeNull();
 });
 
+it('calculates no consumption if the odometer advances far more than the trip distance', async () => {
+  const log = await readText(SPRITMONITOR_FILE.replace('21000,00', '31000,00'));
+
+  expect(calculateTotals(log).litresPer100Km).toBeNull();
+});
+
+it('reads a first refuel that has neither a reading nor a distance', async () => {
+  const { refuels } = await readText(SPRITMONITOR_FILE.replace('20000,00;0,00', ';'));
+
+  expect(refuels.map((refuel) => refuel.odometer)).toEqual([20_000, 20_400, 21_000]);
+});
+
 it.each([
   [21, 'notFuel', 'AdBlue · 10 L'],
   [12, 'otherTank', 'LPG · 10 L'],

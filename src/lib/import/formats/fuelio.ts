@@ -44,6 +44,17 @@ function findFuelByCode(row: TableRow | undefined, columnKey: string): Fuel | un
   return FUELS_BY_GROUP[Math.floor(getCode(row, columnKey) / 100)];
 }
 
+function findTankUnit(
+  row: TableRow,
+  vehicle: TableRow | undefined,
+  tankNumber: number,
+): QuantityUnit | undefined {
+  // The header names the unit of the first tank only, and not always the kind of gallon.
+  const headerUnit = tankNumber === 1 ? findQuantityUnit(row.getHeader('quantity')) : undefined;
+  if (headerUnit && headerUnit !== 'gallons') return headerUnit;
+  return QUANTITY_UNITS_BY_CODE[getCode(vehicle, `tank${tankNumber}Unit`)] ?? headerUnit;
+}
+
 const VEHICLE: TableLayout = {
   columns: { vehicle: ['Name'], distanceUnit: ['DistUnit'], tank1Unit: ['FuelUnit'] },
   optionalColumns: {
@@ -69,23 +80,23 @@ const LOG: TableLayout = {
     missed: ['Missed'],
     tankNumber: ['TankNumber'],
     fuel: ['FuelType'],
+    excludedDistance: ['ExcludeDistance'],
   },
   describeRow: (row, getRelatedRows) => {
     const [vehicle] = getRelatedRows(VEHICLE);
     const tankNumber = getCode(row, 'tankNumber') || 1;
-    // The header names the unit of the first tank only.
-    const headerUnit = tankNumber === 1 ? findQuantityUnit(row.getHeader('quantity')) : undefined;
+    // A distance driven on other fuel. The odometer includes it, so the figure would be too low.
+    const hasExcludedDistance = getCode(row, 'excludedDistance') > 0;
     return [
       {
         kind: 'refuel',
         // The code 2 comes with an estimated tank level instead of a full tank.
         fullTank: getCode(row, 'fullTank') !== 2 && readFlag(row, 'fullTank'),
-        isPreviousRefuelMissing: readFlag(row, 'missed'),
+        isPreviousRefuelMissing: readFlag(row, 'missed') || hasExcludedDistance,
         distanceUnit:
           findDistanceUnit(row.getHeader('odometer')) ??
           DISTANCE_UNITS_BY_CODE[getCode(vehicle, 'distanceUnit')],
-        quantityUnit:
-          headerUnit ?? QUANTITY_UNITS_BY_CODE[getCode(vehicle, `tank${tankNumber}Unit`)],
+        quantityUnit: findTankUnit(row, vehicle, tankNumber),
         fuel: findFuelByCode(row, 'fuel') ?? findFuelByCode(vehicle, `tank${tankNumber}Fuel`),
         tankId: String(tankNumber),
       },

@@ -68,7 +68,7 @@ const APP_RECORDS: TableLayout = {
     station: 12,
     notes: 16,
   },
-  optionalColumns: { services: 17 },
+  optionalColumns: { services: ['Services'] },
   describeRow: (row) => {
     if (readKeyword(row, 'type', APP_RECORD_KINDS) === 'cost') {
       return [describeCost(row.getText('type'), row.getText('services'))];

@@ -1,5 +1,5 @@
 import { buildDailyRefuels } from '../../../../test/builders/vehicles';
-import { downsampleFigures, layOutLineChart } from '../chartLayout';
+import { downsampleIntervals, layOutLineChart } from '../chartLayout';
 import { buildConsumptionHistory } from '../consumption';
 
 const BOUNDS = { left: 0, right: 100, top: 0, bottom: 50 };
@@ -10,7 +10,7 @@ function layOutValues(...values: number[]) {
 }
 
 it('downsamples to averages that are weighted by distance', () => {
-  const { figuresByRefuelId } = buildConsumptionHistory(
+  const { intervals } = buildConsumptionHistory(
     buildDailyRefuels(
       { odometer: 0 },
       { odometer: 100, litres: 10 },
@@ -18,7 +18,7 @@ it('downsamples to averages that are weighted by distance', () => {
     ),
   );
 
-  const points = downsampleFigures([...figuresByRefuelId.values()], 1);
+  const points = downsampleIntervals(intervals, 1);
 
   expect(points.map((point) => point.value)).toEqual([expect.closeTo(5.5)]);
 });

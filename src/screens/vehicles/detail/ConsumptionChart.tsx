@@ -10,8 +10,8 @@ import {
   getDateParts,
   toCalendarDate,
 } from '../../../lib/dates/calendarDate';
-import { downsampleFigures, layOutLineChart } from '../../../lib/vehicles/chartLayout';
-import type { ConsumptionFigure } from '../../../lib/vehicles/consumption';
+import { downsampleIntervals, layOutLineChart } from '../../../lib/vehicles/chartLayout';
+import type { FullTankInterval } from '../../../lib/vehicles/consumption';
 import type { FuelType } from '../../../lib/vehicles/types';
 import { typography, useTheme } from '../../../theme';
 
@@ -24,15 +24,15 @@ const MIN_DAYS_FOR_MONTH_LABELS = 130;
 const MAX_DAYS_WITHOUT_YEAR = 400;
 const MAX_DATE_TICK_COUNT = 4;
 
-type Props = { figures: ConsumptionFigure[]; fuelType: FuelType; width: number };
+type Props = { intervals: FullTankInterval[]; fuelType: FuelType; width: number };
 
-/** The consumption over time. `figures` must be in date order and not empty. */
-export function ConsumptionChart({ figures, fuelType, width }: Props): ReactNode {
+/** The consumption over time. `intervals` must be in date order and not empty. */
+export function ConsumptionChart({ intervals, fuelType, width }: Props): ReactNode {
   const { colors } = useTheme();
   const { formatDate, formatNumber } = useFormatters();
   const { symbol, convertFromMetric } = useVehicleFormatters().getConsumptionUnit(fuelType);
 
-  const points = downsampleFigures(figures, MAX_POINT_COUNT).map(({ date, value }) => ({
+  const points = downsampleIntervals(intervals, MAX_POINT_COUNT).map(({ date, value }) => ({
     date,
     value: convertFromMetric(value),
   }));

@@ -29,18 +29,20 @@ type Props = {
 function explainMissingConsumption({ history, range, fuelType }: Props): string {
   const noun = fuelType === 'electric' ? 'full charge' : 'full tank';
   if (history.fullTankCount === 0) return `Log two ${noun}s to see your consumption.`;
+  if (history.fullTankCount === 1) return `Log one more ${noun} to see your consumption.`;
   if (range && history.intervals.length > 0) {
     return `Consumption needs two ${noun}s, the second one in this period.`;
   }
-  return `Log one more ${noun} to see your consumption.`;
+  return `Consumption needs two ${noun}s with no missed refuel or other fuel between them.`;
 }
 
 export const VehicleSummary = memo(function VehicleSummary(props: Props): ReactNode {
   const { summary, history, range, fuelType } = props;
   const formatters = useVehicleFormatters();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const average = calculateAverageConsumption(filterByRange(history.intervals, range));
-  const chartFigures = filterByRange([...history.figuresByRefuelId.values()], range);
+  const intervals = filterByRange(history.intervals, range);
+  const average = calculateAverageConsumption(intervals);
+  const chartIntervals = intervals.filter(({ distanceKm }) => distanceKm > 0);
 
   function updateWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
@@ -64,10 +66,10 @@ export const VehicleSummary = memo(function VehicleSummary(props: Props): ReactN
       {average === null && (
         <Notice icon="information-circle" color="car" message={explainMissingConsumption(props)} />
       )}
-      {chartFigures.length > 1 && (
-        <ConsumptionChart figures={chartFigures} fuelType={fuelType} width={width} />
+      {chartIntervals.length > 1 && (
+        <ConsumptionChart intervals={chartIntervals} fuelType={fuelType} width={width} />
       )}
-      <CostBreakdown summary={summary} width={width} />
+      <CostBreakdown summary={summary} fuelType={fuelType} width={width} />
       <TripBreakdown distancesKm={summary.tripDistancesKm} width={width} />
     </View>
   );
