@@ -74,6 +74,7 @@ for (const scenario of ['default', 'empty', 'long-text']) {
   test(`export ${scenario}`, async ({ page }) => {
     await openApp(page, { path: 'settings', scenario });
     await pressButton(page, 'Export as CSV');
+    await page.getByText(/^(Nothing to export yet|In your units)/).waitFor();
     if (scenario === 'long-text') await pressButton(page, 'Vehicle, All vehicles');
     await captureScreen(page, `export-${scenario}`);
   });

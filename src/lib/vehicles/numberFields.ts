@@ -20,12 +20,14 @@ type FieldOptions = {
   /** The stored value of one displayed unit. */
   factor: number;
   isGrouped: boolean;
+  /** For a value that is not an integer. */
+  minFractionDigits?: number;
   /** For a value with more digits than anyone types, such as one entered in another unit. */
   roundedFractionDigits: number;
 };
 
 function createNumberField(region: Region, options: FieldOptions): NumberField {
-  const { factor, isGrouped, roundedFractionDigits } = options;
+  const { factor, isGrouped, minFractionDigits = 0, roundedFractionDigits } = options;
   const { formatNumber } = createNumberFormatters(
     isGrouped ? region : { ...region, groupingSeparator: '' },
   );
@@ -36,7 +38,7 @@ function createNumberField(region: Region, options: FieldOptions): NumberField {
     const roundingError = Math.abs(value - Number(value.toFixed(MAX_TYPED_FRACTION_DIGITS)));
     const maxFractionDigits =
       roundingError < CONVERSION_TOLERANCE ? MAX_TYPED_FRACTION_DIGITS : roundedFractionDigits;
-    return formatNumber(value, 0, maxFractionDigits);
+    return formatNumber(value, Number.isInteger(value) ? 0 : minFractionDigits, maxFractionDigits);
   }
 
   function parseText(text: string, originalValue?: number): number | NumberFieldError {
@@ -59,5 +61,10 @@ export function createQuantityField(region: Region, { factor }: DisplayUnit): Nu
 }
 
 export function createAmountField(region: Region): NumberField {
-  return createNumberField(region, { factor: 1, isGrouped: true, roundedFractionDigits: 2 });
+  return createNumberField(region, {
+    factor: 1,
+    isGrouped: true,
+    minFractionDigits: 2,
+    roundedFractionDigits: 2,
+  });
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useIsNarrowWindow } from '../../hooks/narrowWindow';
 import { sizes, spacing } from '../../theme';
 
-const NARROW_WINDOW_WIDTH = 360;
 const NARROW_VARIANTS = { title: 'subtitle', heading: 'control' } as const;
 
 type Props = {
@@ -14,7 +14,7 @@ type Props = {
 
 /** Key figures side by side. Those that do not fit wrap to a further line. */
 export function FigureRow({ figures, variant }: Props): ReactNode {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const valueVariant = isNarrow ? NARROW_VARIANTS[variant] : variant;
   return (
     <View style={styles.row}>

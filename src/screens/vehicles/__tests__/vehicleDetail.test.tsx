@@ -6,7 +6,13 @@ import {
   pressButton,
   selectOption,
 } from '../../../../test/actions';
-import { buildCost, buildRefuel, buildTrip } from '../../../../test/builders/vehicles';
+import { DRIVVO_FILE } from '../../../../test/builders/importFiles';
+import {
+  buildCost,
+  buildRefuel,
+  buildTrip,
+  buildVehicle,
+} from '../../../../test/builders/vehicles';
 import { openVehicleDetail, saveFields } from './carLogActions';
 
 const records = {
@@ -21,6 +27,17 @@ const records = {
   ],
   costs: [buildCost({ category: 'insurance', amount: 120 })],
 };
+
+async function selectShareOption(label: string) {
+  await pressButton('Share');
+  await flushUpdates(() => fireEvent.press(screen.getByText(label)));
+}
+
+it('opens on the refuels of a vehicle without trips', async () => {
+  await openVehicleDetail({ refuels: records.refuels });
+
+  expect(screen.getByRole('tab', { name: 'Refuels' })).toBeSelected();
+});
 
 describe('the summary', () => {
   it('covers all records by default', async () => {
@@ -71,6 +88,13 @@ describe('the summary', () => {
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
+
+  it('says why full tanks after missed refuels have no figure', async () => {
+    const refuels = records.refuels.map((refuel) => ({ ...refuel, isPreviousRefuelMissing: true }));
+    await openVehicleDetail({ refuels });
+
+    expect(screen.getByText(/no missed refuel or other fuel between them/)).toBeOnTheScreen();
+  });
 });
 
 describe('the period', () => {
@@ -115,9 +139,33 @@ describe('the period', () => {
     await openVehicleDetail(records);
     await pressButton('Month');
 
-    await pressButton('Share');
+    await selectShareOption('Mileage report');
 
-    expect(screen.getByText('Your trips as a PDF · June 2026')).toBeOnTheScreen();
+    expect(screen.getByText('June 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Share PDF')).toBeOnTheScreen();
+  });
+});
+
+describe('the share sheet', () => {
+  it('opens the export of this vehicle', async () => {
+    await openVehicleDetail({
+      vehicles: [buildVehicle({ id: 'van', name: 'Van' }), buildVehicle()],
+    });
+
+    await selectShareOption('Export');
+
+    expect(screen.getByLabelText('Vehicle, Golf')).toBeOnTheScreen();
+  });
+
+  it('imports into this vehicle and returns to it', async () => {
+    await openVehicleDetail({ pickedFile: { name: 'drivvo.csv', text: DRIVVO_FILE } });
+    await selectShareOption('Import');
+    await pressButton('Choose a file');
+
+    await pressButton('Import 4 records');
+    await pressButton('Show vehicle');
+
+    expect(screen.getByLabelText('1,000 km driven')).toBeOnTheScreen();
   });
 });
 

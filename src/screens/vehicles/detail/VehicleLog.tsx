@@ -23,11 +23,18 @@ const TAB_OPTIONS = [
   { value: 'cost', label: 'Costs' },
 ] as const;
 
-/** One vehicle's summary above its trips, refuels or costs, all for the chosen period. */
-export function VehicleLog({ vehicle }: { vehicle: Vehicle }): ReactNode {
+type Props = { vehicle: Vehicle; recordCounts: Record<RecordKind, number> };
+
+/**
+ * One vehicle's summary above its trips, refuels or costs, all for the chosen period. It opens on
+ * the first tab that has records.
+ */
+export function VehicleLog({ vehicle, recordCounts }: Props): ReactNode {
   const { formatDate } = useFormatters();
   const [period, setPeriod] = useState<Period>({ kind: 'all' });
-  const [kind, setKind] = useState<RecordKind>('trip');
+  const [kind, setKind] = useState<RecordKind>(
+    TAB_OPTIONS.find(({ value }) => recordCounts[value] > 0)?.value ?? 'trip',
+  );
   const pagesQuery = useRecordPages(kind, { vehicleId: vehicle.id, range: period.range });
   const sections = useMemo(
     () => buildSections(pagesQuery.data ?? [], formatDate),
