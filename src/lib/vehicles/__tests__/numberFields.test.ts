@@ -60,3 +60,10 @@ it.each([
 ])('reports "%s" as %s', (text, expected) => {
   expect(createAmountField(FAKE_REGION).parseText(text)).toBe(expected);
 });
+
+it.each([
+  [60, '60'],
+  [60.5, '60.50'],
+])('formats the amount %d as %s', (amount, expected) => {
+  expect(createAmountField(FAKE_REGION).formatValue(amount)).toBe(expected);
+});
