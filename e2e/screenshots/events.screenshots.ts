@@ -50,8 +50,8 @@ test('read-only all-day event', async ({ page }) => {
 });
 
 test('overnight event with HTML notes', async ({ page }) => {
-  const event = buildTimedEvent('Stand build', '2027-01-06T21:00Z', {
-    durationMinutes: 300,
+  const event = buildTimedEvent('Stand build', '2027-01-06T22:30Z', {
+    durationMinutes: 180,
     notes:
       '<b>Bring</b><ul><li>Ladder</li><li>Nuts &amp; bolts</li></ul><a href="https://example.com/hall">Hall plan</a>',
   });

@@ -41,16 +41,15 @@ export function getDayStripLayout(timing: EventTiming, weekStart: WeekStart): Da
   };
 }
 
-/** Returns 3 to 5 hours around the start of `timing`. `endHour` can exceed `hourTo`. */
+/** Returns 3 to 5 hours around the start of `timing`. `hourTo` can exceed 24, and `endHour` both. */
 export function getTimelineLayout({ start, end }: TimedEventTiming): TimelineLayout {
   const dayCount = countDaysBetween(toCalendarDate(start), toCalendarDate(end));
   const startHour = getMinuteOfDay(start) / MINUTES_PER_HOUR;
   const endHour = getMinuteOfDay(end) / MINUTES_PER_HOUR + dayCount * HOURS_PER_DAY;
-  const hourFrom = Math.min(Math.max(0, Math.floor(startHour) - 1), HOURS_PER_DAY - MIN_HOUR_COUNT);
+  const hourFrom = Math.max(0, Math.floor(startHour) - 1);
   const hourTo = Math.min(
     Math.max(Math.ceil(endHour), hourFrom + MIN_HOUR_COUNT),
     hourFrom + MAX_HOUR_COUNT,
-    HOURS_PER_DAY,
   );
   return { hourFrom, hourTo, startHour, endHour };
 }

@@ -11,6 +11,7 @@ import type { TimedEventTiming } from '../../../lib/events/timing';
 import { describeTimeRange } from '../../../lib/events/timingText';
 import { sizes } from '../../../theme';
 
+const MIDNIGHT_HOUR = 24;
 const HOUR_HEIGHT = 40;
 const MIN_BLOCK_HEIGHT = 22;
 
@@ -21,10 +22,19 @@ export function TimelinePreview({ event, color }: Props): ReactNode {
   const formatters = useFormatters();
   const { hourFrom, hourTo, startHour, endHour } = getTimelineLayout(event);
   const visibleHourCount = Math.min(endHour, hourTo + 1) - startHour;
+  const passesMidnight = hourTo > MIDNIGHT_HOUR;
   return (
     <Card aria-hidden style={styles.card}>
       <View>
-        <HourLines hourFrom={hourFrom} hourTo={hourTo} hourHeight={HOUR_HEIGHT} />
+        <HourLines
+          hourFrom={hourFrom}
+          hourTo={Math.min(hourTo, MIDNIGHT_HOUR)}
+          hourHeight={HOUR_HEIGHT}
+          unlabelledHour={passesMidnight ? MIDNIGHT_HOUR : undefined}
+        />
+        {passesMidnight && (
+          <HourLines hourFrom={0} hourTo={hourTo - MIDNIGHT_HOUR} hourHeight={HOUR_HEIGHT} />
+        )}
         <EventBlock
           title={getEventTitle(event)}
           detail={describeTimeRange(event, formatters)}
