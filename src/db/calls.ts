@@ -4,6 +4,7 @@ import {
   eq,
   getTableColumns,
   gte,
+  inArray,
   isNotNull,
   lt,
   max,
@@ -13,9 +14,8 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { getIndexedDigits, getSearchDigits } from '../lib/calls/phoneNumbers';
-import type { CallEntry } from '../lib/calls/types';
+import type { CallEntry, LoggedNumber } from '../lib/calls/types';
 import { normalizeName } from '../lib/contacts/names';
-import type { ContactReference } from '../lib/contacts/types';
 import { type DateRange, toInstant } from '../lib/dates/calendarDate';
 import { normalizeText } from '../lib/text';
 import { insertRows, type Orm } from './database';
@@ -32,8 +32,6 @@ const { normalizedName, normalizedNotes, numberDigits, ...entryColumns } = getTa
 export type CallCursor = Pick<CallEntry, 'at' | 'id'>;
 
 export type CallPage = { entries: CallEntry[]; nextCursor: CallCursor | null };
-
-export type LoggedNumber = ContactReference & { number: string };
 
 function toRow(entry: CallEntry): typeof calls.$inferInsert {
   return {
@@ -92,19 +90,28 @@ export function listCallsInRange(orm: Orm, { start, end }: DateRange): Promise<C
   return listCallsWhere(orm, and(gte(calls.at, toInstant(start)), lt(calls.at, toInstant(end))));
 }
 
-/** Returns the calls under `name`, ignoring case and accents, newest first. */
-export async function listCallsByName(orm: Orm, name: string): Promise<CallEntry[]> {
-  return (await listCallsWhere(orm, eq(normalizedName, normalizeName(name)))).reverse();
+/** Returns the calls under any of `names`, ignoring case and accents, newest first. */
+export async function listCallsByNames(orm: Orm, names: string[]): Promise<CallEntry[]> {
+  return (await listCallsWhere(orm, inArray(normalizedName, names.map(normalizeName)))).reverse();
+}
+
+function listNumbersWhere(orm: Orm, condition: SQL): Promise<LoggedNumber[]> {
+  return orm
+    .select({ contactId: calls.contactId, name: calls.name, number: sql<string>`${calls.number}` })
+    .from(calls)
+    .where(and(condition, isNotNull(calls.number)))
+    .groupBy(calls.contactId, normalizedName, calls.number)
+    .orderBy(desc(max(calls.at)));
 }
 
 /** Returns the distinct numbers of the calls under `name`, most recently used first. */
 export function listLoggedNumbers(orm: Orm, name: string): Promise<LoggedNumber[]> {
-  return orm
-    .select({ contactId: calls.contactId, name: calls.name, number: sql<string>`${calls.number}` })
-    .from(calls)
-    .where(and(eq(normalizedName, normalizeName(name)), isNotNull(calls.number)))
-    .groupBy(calls.contactId, calls.number)
-    .orderBy(desc(max(calls.at)));
+  return listNumbersWhere(orm, eq(normalizedName, normalizeName(name)));
+}
+
+/** Returns the distinct numbers of the calls that have a contact id. */
+export function listLinkedNumbers(orm: Orm): Promise<LoggedNumber[]> {
+  return listNumbersWhere(orm, isNotNull(calls.contactId));
 }
 
 export async function findCall(orm: Orm, id: string): Promise<CallEntry | null> {

@@ -7,36 +7,33 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import {
   type CallCursor,
   type CallPage,
   deleteCall,
   findCall,
   listCallPage,
-  listCallsByName,
+  listCallsByNames,
   listCallsInRange,
+  listLinkedNumbers,
   listLoggedNumbers,
-  type LoggedNumber,
   saveCall,
 } from '../db/calls';
-import type { CallDraft, CallEntry } from '../lib/calls/types';
-import { createPersonMatcher } from '../lib/contacts/references';
+import type { CallDraft, CallEntry, LoggedNumber } from '../lib/calls/types';
+import { type ContactAliases, createAliasMatcher, listAliases } from '../lib/contacts/aliases';
 import type { ContactReference } from '../lib/contacts/types';
 import type { DateRange } from '../lib/dates/calendarDate';
 import { useServices } from '../services/services';
 import { usePeople } from './contacts';
 import { useDatabase } from './database';
 import { useIsOwned } from './entitlements';
+import { useRegion } from './locale';
 import { DATABASE_QUERY_KEY } from './queryClient';
 
 const CALL_LISTS_KEY = [DATABASE_QUERY_KEY, 'calls', 'list'];
 
 type CallSearchResult = { searchText: string; calls: CallEntry[] };
-
-function getCallKey(id: string): string[] {
-  return [DATABASE_QUERY_KEY, 'calls', 'entry', id];
-}
 
 function flattenPages({
   pages,
@@ -72,17 +69,34 @@ export function useCallsInRange(range: DateRange): UseQueryResult<CallEntry[]> {
   });
 }
 
-/** Returns the calls with `contact`, newest first; none without the add-on. */
-export function useContactCalls(contact: ContactReference): UseQueryResult<CallEntry[]> {
+/** Former names come from the call log, so there are none while it loads or without the add-on. */
+export function useContactAliases(reference: ContactReference): ContactAliases {
+  const { orm } = useDatabase();
+  const { regionCode } = useRegion();
+  const isOwned = useIsOwned('callLog');
+  const people = usePeople();
+  const { data: linkedNumbers } = useQuery({
+    queryKey: [...CALL_LISTS_KEY, 'linkedNumbers', isOwned],
+    queryFn: async () => (isOwned ? listLinkedNumbers(orm) : []),
+  });
+  return useMemo(
+    () => listAliases(reference, people, linkedNumbers ?? [], regionCode),
+    [reference, people, linkedNumbers, regionCode],
+  );
+}
+
+/** Returns the calls under `aliases`, newest first; none without the add-on. */
+export function useContactCalls(aliases: ContactAliases): UseQueryResult<CallEntry[]> {
   const { orm } = useDatabase();
   const isOwned = useIsOwned('callLog');
   const people = usePeople();
+  const names = aliases.map(({ name }) => name);
   return useQuery({
-    queryKey: [...CALL_LISTS_KEY, 'name', contact.name, isOwned],
-    queryFn: async () => (isOwned ? listCallsByName(orm, contact.name) : []),
+    queryKey: [...CALL_LISTS_KEY, 'names', names, isOwned],
+    queryFn: async () => (isOwned ? listCallsByNames(orm, names) : []),
     select: useCallback(
-      (calls: CallEntry[]) => calls.filter(createPersonMatcher(people, contact)),
-      [people, contact],
+      (calls: CallEntry[]) => calls.filter(createAliasMatcher(people, aliases)),
+      [people, aliases],
     ),
   });
 }
@@ -102,10 +116,14 @@ export function useLoggedNumbersQueryFactory(): (name: string) => LoggedNumbersQ
   );
 }
 
-/** The data is null if no call has `id`. A later delete leaves it, so that its editor can close. */
+/** The data is null if no call has `id`. Writes do not invalidate it: each editor reads it once. */
 export function useCall(id: string): UseQueryResult<CallEntry | null> {
   const { orm } = useDatabase();
-  return useQuery({ queryKey: getCallKey(id), queryFn: () => findCall(orm, id), gcTime: 0 });
+  return useQuery({
+    queryKey: [DATABASE_QUERY_KEY, 'calls', 'entry', id],
+    queryFn: () => findCall(orm, id),
+    gcTime: 0,
+  });
 }
 
 /** Returns a function that saves a call. It replaces the entry with the same `id`, if any. */
@@ -114,9 +132,7 @@ export function useSaveCall(): (call: CallDraft & Partial<CallEntry>) => Promise
   const { clock, generateId } = useServices();
   const queryClient = useQueryClient();
   return async ({ id = generateId(), createdAt = clock.getNow(), ...draft }) => {
-    const entry = { ...draft, id, createdAt };
-    await saveCall(orm, entry);
-    queryClient.setQueriesData({ queryKey: getCallKey(id) }, entry);
+    await saveCall(orm, { ...draft, id, createdAt });
     void queryClient.invalidateQueries({ queryKey: CALL_LISTS_KEY });
   };
 }

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import type { LoggedNumber } from '../db/calls';
 import { formatPhoneNumber, removeDuplicateNumbers } from '../lib/calls/phoneNumbers';
+import type { LoggedNumber } from '../lib/calls/types';
 import { createPersonMatcher, findPerson } from '../lib/contacts/references';
 import type { ContactReference, Person, PhoneNumber } from '../lib/contacts/types';
 import { joinDetails } from '../lib/text';

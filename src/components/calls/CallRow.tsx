@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { AccessibilityProps } from 'react-native';
 import { useFormatters, useRegion } from '../../hooks/locale';
+import { useRecordEditors } from '../../hooks/recordEditors';
 import { describeCall, describeDuration } from '../../lib/calls/descriptions';
 import { formatPhoneNumber } from '../../lib/calls/phoneNumbers';
 import type { CallEntry } from '../../lib/calls/types';
-import type { RootNavigation } from '../../navigation/types';
 import { ListRow } from '../ListRow';
 import { DirectionDisc } from './DirectionDisc';
 
@@ -13,7 +12,7 @@ type Props = AccessibilityProps & { call: CallEntry };
 
 /** A call in a list of one day. Pressing it opens its editor. */
 export function CallRow({ call, ...accessibilityProps }: Props): ReactNode {
-  const navigation = useNavigation<RootNavigation>();
+  const { openCallEditor } = useRecordEditors();
   const { regionCode } = useRegion();
   const time = useFormatters().formatTime(call.at);
   const subtitle =
@@ -26,7 +25,7 @@ export function CallRow({ call, ...accessibilityProps }: Props): ReactNode {
       value={time}
       valueCaption={describeDuration(call)}
       leading={<DirectionDisc direction={call.direction} />}
-      onPress={() => navigation.navigate('CallEditor', { callId: call.id })}
+      onPress={() => openCallEditor(call.id)}
       {...accessibilityProps}
     />
   );

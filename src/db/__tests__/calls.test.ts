@@ -7,7 +7,7 @@ import {
   insertCalls,
   listAllCalls,
   listCallPage,
-  listCallsByName,
+  listCallsByNames,
   listCallsInRange,
   listLoggedNumbers,
   saveCall,
@@ -151,8 +151,8 @@ describe('reads', () => {
     ],
     ['a range', (orm) => listCallsInRange(orm, WEEK), /^SEARCH calls USING INDEX calls_at/],
     [
-      'a name',
-      (orm) => listCallsByName(orm, 'Ann'),
+      'two names',
+      (orm) => listCallsByNames(orm, ['Ann', 'Anna']),
       /^SEARCH calls USING INDEX calls_normalized_name/,
     ],
   ])('reads %s with one indexed query', async (_name, runQuery, expectedPlan) => {

@@ -82,6 +82,7 @@ export function useRestoreBackup(): (backup: Backup) => Promise<RestoreOutcome> 
     const idMaps = await restoreRecords(database, services, backup);
     void queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
     const arePreferencesSaved = await restorePreferences(backup, idMaps);
-    return arePreferencesSaved ? transferBackupTodos(backup) : 'settingsNotSaved';
+    const transferOutcome = await transferBackupTodos(backup);
+    return arePreferencesSaved ? transferOutcome : 'settingsNotSaved';
   };
 }

@@ -1,9 +1,7 @@
 // Android numbers its calendars from 1, so another phone uses the same ids for other calendars.
-import { createBuiltInCalendar } from '../todos/calendars';
+import { BUILT_IN_CALENDAR_ID } from '../todos/calendars';
 import type { Todo } from '../todos/types';
 import type { Backup } from './format';
-
-const BUILT_IN_CALENDAR_ID = createBuiltInCalendar('').id;
 
 type CalendarIdentity = Backup['calendars'][number];
 type CalendarPreferences = Backup['calendarPreferences'];

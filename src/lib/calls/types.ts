@@ -1,3 +1,4 @@
+import type { ContactReference } from '../contacts/types';
 import type { Instant } from '../dates/calendarDate';
 
 export const CALL_DIRECTIONS = ['incoming', 'outgoing', 'missed'] as const;
@@ -14,5 +15,8 @@ export type CallEntry = {
   notes: string | null;
   createdAt: Instant;
 };
+
+/** A number in the call log, with the contact that it was logged under. */
+export type LoggedNumber = ContactReference & { number: string };
 
 export type CallDraft = Omit<CallEntry, 'id' | 'createdAt'>;

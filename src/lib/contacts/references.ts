@@ -5,17 +5,25 @@ export function toContactReference({ id, displayName }: Contact): ContactReferen
   return { contactId: id, name: displayName };
 }
 
+export function hasContactId({ contactIds }: Person, contactId: string | null): boolean {
+  return contactId !== null && contactIds.includes(contactId);
+}
+
+export function filterByName(people: readonly Person[], name: string): Person[] {
+  const normalizedName = normalizeName(name);
+  return people.filter((person) => person.normalizedName === normalizedName);
+}
+
 /**
  * Returns the person that `reference` identifies, or null if there is none or it is ambiguous.
  * A restored phone reassigns contact ids, so an id only chooses among people of the same name.
  */
 export function findPerson(people: readonly Person[], reference: ContactReference): Person | null {
-  const normalizedName = normalizeName(reference.name);
-  const nameMatches = people.filter((person) => person.normalizedName === normalizedName);
+  const nameMatches = filterByName(people, reference.name);
   const [match = null] =
     nameMatches.length === 1
       ? nameMatches
-      : nameMatches.filter(({ contactIds }) => contactIds.some((id) => id === reference.contactId));
+      : nameMatches.filter((person) => hasContactId(person, reference.contactId));
   return match;
 }
 
@@ -28,7 +36,7 @@ export function createPersonMatcher(
   target: ContactReference,
 ): (reference: ContactReference) => boolean {
   const normalizedName = normalizeName(target.name);
-  const nameMatches = people.filter((person) => person.normalizedName === normalizedName);
+  const nameMatches = filterByName(people, target.name);
   const targetPerson = findPerson(nameMatches, target);
   return (reference) => {
     if (normalizeName(reference.name) !== normalizedName) return false;

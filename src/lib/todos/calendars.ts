@@ -2,10 +2,12 @@ import type { DeviceCalendar } from '../calendar/types';
 import { filterWritableCalendars } from '../events/writableCalendars';
 import type { Todo } from './types';
 
+export const BUILT_IN_CALENDAR_ID = 'sennight';
+
 /** The list that needs no device calendar, for to-dos that are stored in SQLite. */
 export function createBuiltInCalendar(color: string): DeviceCalendar {
   return {
-    id: 'sennight',
+    id: BUILT_IN_CALENDAR_ID,
     title: 'General',
     color,
     accountName: 'Sennight',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActionTiles } from '../../components/contacts/ActionTiles';
 import { useHasPhoneNumber, useStartCall } from '../../hooks/dialing';
+import { useRecordEditors } from '../../hooks/recordEditors';
 import type { CallEntry } from '../../lib/calls/types';
 import type { RootNavigation } from '../../navigation/types';
 import { useCallBackTodo } from './todoLinks';
@@ -11,6 +12,7 @@ export function CallActions({ call }: { call: CallEntry }): ReactNode {
   const contact = { contactId: call.contactId, name: call.name };
   const hasPhoneNumber = useHasPhoneNumber(contact) || call.number !== null;
   const startCall = useStartCall();
+  const { openTodoEditor } = useRecordEditors();
   const { todoId, addTodo } = useCallBackTodo(call);
   return (
     <ActionTiles
@@ -25,7 +27,7 @@ export function CallActions({ call }: { call: CallEntry }): ReactNode {
           icon: 'checkmark-circle',
           label: todoId ? 'View to-do' : 'Call-back to-do',
           color: 'todos',
-          onPress: todoId ? () => navigation.navigate('TodoEditor', { todoId }) : addTodo,
+          onPress: todoId ? () => openTodoEditor(todoId) : addTodo,
         },
         {
           icon: 'person-circle',

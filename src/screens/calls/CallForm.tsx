@@ -6,14 +6,14 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { RowGroup } from '../../components/RowGroup';
 import { Segments } from '../../components/Segments';
-import { useDeleteCall, useSaveCall } from '../../hooks/calls';
+import { useSaveCall } from '../../hooks/calls';
 import { useRegion } from '../../hooks/locale';
 import { type CallErrorCode, createCallSchema, toCallFormValues } from '../../lib/calls/callForm';
 import { DIRECTION_LABELS } from '../../lib/calls/descriptions';
 import { CALL_DIRECTIONS, type CallDraft, type CallEntry } from '../../lib/calls/types';
 import { CallActions } from './CallActions';
+import { useCallDeletion } from './callDeletion';
 import { CallerFields } from './CallerFields';
-import { describeDeletion } from './deletion';
 import { useOfferTodoCompletion } from './todoLinks';
 
 const ERROR_MESSAGES: Record<CallErrorCode, string> = {
@@ -38,13 +38,11 @@ type Props = {
 export function CallForm({ initialValues, savedCall, todoId }: Props): ReactNode {
   const region = useRegion();
   const saveCall = useSaveCall();
-  const deleteCall = useDeleteCall();
+  const getDeletion = useCallDeletion();
   const offerTodoCompletion = useOfferTodoCompletion(todoId);
   const form = useForm({
     resolver: zodResolver(createCallSchema(region, ERROR_MESSAGES)),
-    // The contact page can open a second editor for this call; this form follows what that saves.
-    values: toCallFormValues(initialValues, region),
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: toCallFormValues(initialValues, region),
   });
   const { control } = form;
   const { field: direction } = useController({ control, name: 'direction' });
@@ -62,13 +60,7 @@ export function CallForm({ initialValues, savedCall, todoId }: Props): ReactNode
       form={form}
       onSave={handleSave}
       isPrefilled={!savedCall && Boolean(initialValues.name)}
-      deletion={
-        savedCall && {
-          ...describeDeletion(savedCall),
-          label: 'Delete call',
-          onDelete: () => deleteCall(savedCall.id),
-        }
-      }
+      deletion={savedCall && { ...getDeletion(savedCall), label: 'Delete call' }}
     >
       {savedCall && <CallActions call={savedCall} />}
       <CallerFields form={form} />

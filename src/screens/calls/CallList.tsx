@@ -2,7 +2,6 @@ import { type ReactNode, useMemo } from 'react';
 import { CallRow } from '../../components/calls/CallRow';
 import { GroupedList, type ListSection } from '../../components/GroupedList';
 import { SwipeRow } from '../../components/SwipeRow';
-import { useDeleteCall } from '../../hooks/calls';
 import { useToday } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/locale';
 import type { CallEntry } from '../../lib/calls/types';
@@ -14,7 +13,7 @@ import {
   toCalendarDate,
 } from '../../lib/dates/calendarDate';
 import type { Formatters } from '../../lib/locale/formatters';
-import { describeDeletion } from './deletion';
+import { useCallDeletion } from './callDeletion';
 
 type Props = { calls: CallEntry[]; onEndReached: () => void };
 
@@ -33,7 +32,7 @@ function formatDayHeader(date: CalendarDate, today: CalendarDate, formatters: Fo
 export function CallList({ calls, onEndReached }: Props): ReactNode {
   const today = useToday();
   const formatters = useFormatters();
-  const deleteCall = useDeleteCall();
+  const getDeletion = useCallDeletion();
 
   const sections = useMemo((): ListSection<CallEntry>[] => {
     const callsByDate = groupBy(calls, (call) => toCalendarDate(call.at));
@@ -51,10 +50,7 @@ export function CallList({ calls, onEndReached }: Props): ReactNode {
       getItemKey={getCallKey}
       onEndReached={onEndReached}
       renderItem={(call) => (
-        <SwipeRow
-          recordId={call.id}
-          deletion={{ ...describeDeletion(call), onDelete: () => deleteCall(call.id) }}
-        >
+        <SwipeRow recordId={call.id} deletion={getDeletion(call)}>
           {(deleteActionProps) => <CallRow call={call} {...deleteActionProps} />}
         </SwipeRow>
       )}

@@ -4,13 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GroupedList, type ListSection } from '../../components/GroupedList';
 import { Screen } from '../../components/Screen';
 import { PermissionNotice } from '../../components/states/PermissionNotice';
-import { useContactCalls } from '../../hooks/calls';
-import { useContactsPermission, usePerson } from '../../hooks/contacts';
+import { useContactAliases, useContactCalls } from '../../hooks/calls';
+import { useContactsPermission } from '../../hooks/contacts';
 import { useIsOwned } from '../../hooks/entitlements';
 import { useFormatters } from '../../hooks/locale';
 import type { CallEntry } from '../../lib/calls/types';
 import { sumBy } from '../../lib/collections';
-import { toContactReference } from '../../lib/contacts/references';
 import { joinDetails } from '../../lib/text';
 import type { RootScreenProps } from '../../navigation/types';
 import { sizes } from '../../theme';
@@ -26,19 +25,15 @@ function getCallKey({ id }: CallEntry): string {
 
 /** Everything that the owned add-ons hold about one person. */
 export function ContactScreen({ route }: RootScreenProps<'Contact'>): ReactNode {
-  const storedReference = route.params.contact;
-  const person = usePerson(storedReference);
-  // The stored id can be stale, so records that start on this screen take the current one.
-  const contact = useMemo(
-    () => (person ? toContactReference(person) : storedReference),
-    [person, storedReference],
-  );
+  const aliases = useContactAliases(route.params.contact);
+  // The stored id and name can be stale, so records that start on this screen take the current ones.
+  const [contact] = aliases;
   const contactsPermission = useContactsPermission();
   const { bottom } = useSafeAreaInsets();
   const { formatCount, formatNumber } = useFormatters();
   const ownsTodos = useIsOwned('todos');
   const ownsCallLog = useIsOwned('callLog');
-  const callsQuery = useContactCalls(contact);
+  const callsQuery = useContactCalls(aliases);
   const calls = callsQuery.data;
 
   const sections = useMemo((): ListSection<CallEntry>[] => {
@@ -63,7 +58,7 @@ export function ContactScreen({ route }: RootScreenProps<'Contact'>): ReactNode 
               message="Contacts access is off, so some details may be missing."
             />
             <ContactDetails contact={contact} />
-            {ownsTodos && <ContactTodos contact={contact} />}
+            {ownsTodos && <ContactTodos aliases={aliases} />}
             {ownsCallLog && sections.length === 0 && (
               <SectionPlaceholder
                 label="Calls"

@@ -5,31 +5,34 @@ import { PermissionNotice } from '../../components/states/PermissionNotice';
 import { TodoRow } from '../../components/todos/TodoRow';
 import { usePeople } from '../../hooks/contacts';
 import { useFormatters } from '../../hooks/locale';
-import { useTodoPermission, useTodos } from '../../hooks/todos';
-import { createPersonMatcher } from '../../lib/contacts/references';
-import type { ContactReference } from '../../lib/contacts/types';
+import { useOpenTodoIds, useTodoPermission, useTodos } from '../../hooks/todos';
+import { type ContactAliases, createAliasMatcher } from '../../lib/contacts/aliases';
 import { getTodoContact } from '../../lib/todos/contact';
 import { sortByDue } from '../../lib/todos/lists';
+import type { Todo } from '../../lib/todos/types';
 import { SectionPlaceholder } from './SectionPlaceholder';
 
 /** These rows are not virtualized, and they stand above the calls. */
 const PAGE_SIZE = 5;
+const NO_TODOS: Todo[] = [];
 
-export function ContactTodos({ contact }: { contact: ContactReference }): ReactNode {
+export function ContactTodos({ aliases }: { aliases: ContactAliases }): ReactNode {
   const { formatCount } = useFormatters();
   const permission = useTodoPermission();
   const people = usePeople();
   const todosQuery = useTodos();
+  const todos = todosQuery.data ?? NO_TODOS;
+  const openIds = useOpenTodoIds(todos);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
   const openTodos = useMemo(() => {
-    const matchesPerson = createPersonMatcher(people, contact);
-    const todos = todosQuery.data?.filter((todo) => {
+    const matchesPerson = createAliasMatcher(people, aliases);
+    const matchingTodos = todos.filter((todo) => {
       const todoContact = getTodoContact(todo);
-      return !todo.completed && todoContact !== null && matchesPerson(todoContact);
+      return openIds.has(todo.id) && todoContact !== null && matchesPerson(todoContact);
     });
-    return sortByDue(todos ?? []);
-  }, [todosQuery.data, people, contact]);
+    return sortByDue(matchingTodos);
+  }, [todos, openIds, people, aliases]);
 
   if (!permission.isGranted) {
     return (

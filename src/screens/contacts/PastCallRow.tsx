@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionDisc } from '../../components/calls/DirectionDisc';
@@ -6,22 +5,22 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/locale';
+import { useRecordEditors } from '../../hooks/recordEditors';
 import { describeCall, describeDuration, DIRECTION_LABELS } from '../../lib/calls/descriptions';
 import type { CallEntry } from '../../lib/calls/types';
 import { toCalendarDate } from '../../lib/dates/calendarDate';
-import type { RootNavigation } from '../../navigation/types';
 import { sizes, spacing } from '../../theme';
 
 /** A call under its date, with its notes in full. */
 export function PastCallRow({ call }: { call: CallEntry }): ReactNode {
-  const navigation = useNavigation<RootNavigation>();
+  const { openCallEditor } = useRecordEditors();
   const today = useToday();
   const { formatRelativeDate, formatTime } = useFormatters();
   const title = `${formatRelativeDate(toCalendarDate(call.at), today)}, ${formatTime(call.at)}`;
   return (
     <Touchable
       aria-label={[title, describeCall(call), call.notes].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('CallEditor', { callId: call.id })}
+      onPress={() => openCallEditor(call.id)}
       style={styles.row}
     >
       <DirectionDisc direction={call.direction} />

@@ -133,6 +133,15 @@ describe('restoring Android to-dos on an iPhone', () => {
     expect(screen.getAllByText('Send quote')).toHaveLength(1);
   });
 
+  it('adds the to-dos even if the settings cannot be saved', async () => {
+    const { services } = await openPreview(options);
+    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+
+    await confirmRestore();
+
+    expect(await services.todoSource.reminders.listReminders()).toHaveLength(1);
+  });
+
   it('warns in the preview if reminders access is denied', async () => {
     await openPreview({ ...options, deniedPermissions: ['reminders'] });
 

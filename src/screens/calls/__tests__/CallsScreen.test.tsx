@@ -251,18 +251,15 @@ describe('editor', () => {
     ]);
   });
 
-  it('follows an edit of the same call made from the contact page', async () => {
+  it('is reused when the contact page opens the same call', async () => {
     await openCalls();
     await pressButton(/^Jonas Weber/);
+    await enterText('Duration', '25');
     await pressButton('View contact');
+
     await pressButton(/^Today, 08:12/);
 
-    await enterText('Duration', '25');
-    await pressButton('Save');
-
-    expect(screen.getByLabelText('Duration', { includeHiddenElements: true })).toHaveDisplayValue(
-      '25',
-    );
+    expect(screen.getByLabelText('Duration')).toHaveDisplayValue('25');
   });
 
   it('deletes the call and returns to the list', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/actions';
+import { pressButton, pressByRole } from '../../../../test/actions';
 import { buildCall } from '../../../../test/builders/calls';
 import { buildTodo } from '../../../../test/builders/todos';
 import { renderApp } from '../../../../test/renderApp';
@@ -104,6 +104,23 @@ it('recovers from a failed read of the calls', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('2 calls · 17 min')).toBeOnTheScreen();
+});
+
+it('keeps the to-dos and calls of a renamed contact', async () => {
+  const contacts = [{ ...JONAS, displayName: 'Jonas Holm', phoneNumber: '020 7946 0530' }];
+
+  await openContact({ contacts }, { link: 'birthdays', buttons: [/^Jonas Holm, /] });
+
+  expect(screen.getByText('1 open to-do')).toBeOnTheScreen();
+  expect(screen.getByText('2 calls · 17 min')).toBeOnTheScreen();
+});
+
+it('keeps the row of a just completed to-do, so that the tap can be undone', async () => {
+  await openContact();
+
+  await pressByRole('checkbox', 'Send revised quote');
+
+  expect(screen.getByRole('checkbox', { name: 'Send revised quote' })).toBeChecked();
 });
 
 describe('without contacts access', () => {

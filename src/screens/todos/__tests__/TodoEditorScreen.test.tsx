@@ -172,10 +172,46 @@ describe('an existing to-do', () => {
     expect(screen.getByText('No to-dos yet')).toBeOnTheScreen();
   });
 
+  it('is completed from its editor', async () => {
+    await openExistingTodo();
+
+    await pressButton('Mark done');
+
+    expect(screen.getByRole('checkbox', { name: 'Send quote' })).toBeChecked();
+  });
+
+  it('keeps unsaved text when it is completed', async () => {
+    const { database } = await openExistingTodo();
+    await enterText('Notes', 'Sent by post');
+
+    await pressButton('Mark done');
+    await pressButton('Save');
+
+    expect(await listTodos(database.orm)).toMatchObject([
+      { notes: 'Sent by post', completed: true },
+    ]);
+  });
+
+  it('is reopened from its editor', async () => {
+    const { database } = await openExistingTodo({ todos: [{ ...TODO, completed: true }] });
+
+    await pressButton('Reopen');
+
+    expect(await listTodos(database.orm)).toEqual([TODO]);
+  });
+
+  it('opens the page of its contact', async () => {
+    await openExistingTodo();
+
+    await pressButton('View contact');
+
+    expect(screen.getByRole('heading', { name: 'Jonas Weber' })).toBeOnTheScreen();
+  });
+
   it('dials its contact', async () => {
     const { services } = await openExistingTodo();
 
-    await pressButton('Call Jonas Weber');
+    await pressButton('Call');
 
     expect(services.links.openedUrls).toEqual(['tel:02079460123']);
   });
@@ -187,9 +223,29 @@ describe('a device reminder', () => {
 
     await selectOption('Calendar', 'Home');
     await pressButton('Save');
+    await answerDialog('Move');
     await pressButton(/^Send quote/);
 
     expect(screen.getByRole('button', { name: 'Calendar, Home' })).toBeOnTheScreen();
+  });
+
+  it('names what a move to another list loses', async () => {
+    await openExistingTodo(REMINDER_OPTIONS);
+
+    await selectOption('Calendar', 'Home');
+    await pressButton('Save');
+
+    expect(screen.getByText(/subtasks, attachments, tags, flag or priority/)).toBeOnTheScreen();
+  });
+
+  it('is unchanged if the move is cancelled', async () => {
+    const { reminders } = (await openExistingTodo(REMINDER_OPTIONS)).services.todoSource;
+    await selectOption('Calendar', 'Home');
+    await pressButton('Save');
+
+    await answerDialog('Cancel');
+
+    expect(await reminders.listReminders()).toEqual([TODO]);
   });
 
   it('keeps a field that another app changed while the form was open', async () => {
