@@ -24,6 +24,7 @@ const STATES: [path: string, state: string, scenario: string | DevScenario][] = 
 
 async function openFirstCall(page: Page) {
   await page.getByTestId('call-list').getByRole('button').first().click();
+  await page.getByRole('heading', { name: 'Edit call' }).waitFor();
 }
 
 for (const [path, state, scenario] of STATES) {
@@ -60,6 +61,14 @@ test('contact without records', async ({ page }) => {
   await openApp(page, { path: 'birthdays', scenario: { contacts: SAMPLE.contacts } });
   await pressButton(page, /^Priya Raman, /);
   await captureScreen(page, 'contact-empty');
+});
+
+test('contact after failed reads', async ({ page }) => {
+  const scenario = { ...SAMPLE, isContactsReadFailing: true, failingSqlPattern: 'from "todos"' };
+  await openApp(page, { path: 'calls', scenario });
+  await openFirstCall(page);
+  await pressButton(page, 'View contact');
+  await captureScreen(page, 'contact-error');
 });
 
 test('new call', async ({ page }) => {

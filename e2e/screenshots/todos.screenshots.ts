@@ -62,6 +62,19 @@ test('to-do editor: existing', async ({ page }) => {
   await captureScreen(page, 'todo-editor-priorities');
 });
 
+test('to-do editor: reminder', async ({ page }) => {
+  await openApp(page, {
+    path: 'todos',
+    scenario: { todoSourceKind: 'reminders', reminderLists: calendars, reminders: [buildTodo()] },
+  });
+  await pressButton(page, /^Send quote/);
+  await captureScreen(page, 'todo-editor-reminder');
+  await pressButton(page, /^Calendar,/);
+  await page.getByRole('radio', { name: 'Home' }).click();
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'todo-editor-move');
+});
+
 test('to-do editor: invalid and without permissions', async ({ page }) => {
   await openApp(page, {
     path: 'todos',

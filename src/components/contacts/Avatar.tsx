@@ -6,7 +6,7 @@ import { Text } from '../Text';
 
 type Props = Pick<DiscProps, 'color' | 'isSolid'> & { name: string; isLarge?: boolean };
 
-/** A person's initials on a disc. It is decorative: the name stands beside it. */
+/** A person's initials on a disc. It is decorative: the caller draws the name. */
 export function Avatar({ name, color = 'accent', isSolid, isLarge }: Props): ReactNode {
   const discProps = { color, isSolid, size: isLarge ? 76 : 40 };
   const initials = getInitials(name);

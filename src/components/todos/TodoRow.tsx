@@ -1,34 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { getTodoContact } from '../../lib/todos/contact';
 import type { Todo } from '../../lib/todos/types';
-import type { RootNavigation } from '../../navigation/types';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { PriorityFlag } from './PriorityFlag';
 import { useTodoAppearance } from './todoAppearance';
 import { TodoCallButton } from './TodoCallButton';
-import { TodoCheckbox } from './TodoCheckbox';
 import { TodoContactName } from './TodoContactName';
+import { TodoRowControls } from './TodoRowControls';
 import { TodoTitle } from './TodoTitle';
 
 type Props = AccessibilityProps & { todo: Todo };
 
 /** A row for a `RowGroup` or `GroupedList`. It completes, opens and dials `todo` by itself. */
 export const TodoRow = memo(function TodoRow({ todo, ...accessibilityProps }: Props): ReactNode {
-  const navigation = useNavigation<RootNavigation>();
   const { calendar, statusColor, statusText, accessibilityLabel } = useTodoAppearance(todo);
   const contact = getTodoContact(todo);
   const hasDetail = contact !== null || calendar !== undefined;
 
   return (
     <View style={styles.row}>
-      <TodoCheckbox key={todo.id} todo={todo} calendar={calendar} />
-      <Touchable
+      <TodoRowControls
+        todo={todo}
+        calendar={calendar}
         aria-label={accessibilityLabel}
-        onPress={() => navigation.navigate('TodoEditor', { todoId: todo.id })}
         style={styles.content}
         {...accessibilityProps}
       >
@@ -45,7 +41,7 @@ export const TodoRow = memo(function TodoRow({ todo, ...accessibilityProps }: Pr
           ) : null}
         </View>
         {!todo.completed && <PriorityFlag priority={todo.priority} />}
-      </Touchable>
+      </TodoRowControls>
       {contact && !todo.completed && <TodoCallButton contact={contact} todoId={todo.id} />}
     </View>
   );
@@ -53,14 +49,6 @@ export const TodoRow = memo(function TodoRow({ todo, ...accessibilityProps }: Pr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  content: {
-    flex: 1,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingRight: sizes.rowInset,
-    paddingVertical: spacing.sm,
-  },
+  content: { minHeight: 56, paddingVertical: spacing.sm },
   texts: { flex: 1, gap: 1 },
 });

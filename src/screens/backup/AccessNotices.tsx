@@ -11,7 +11,7 @@ export function AccessNotices({ backup }: { backup: Backup }): ReactNode {
   const usesReminders = useServices().todoSource.kind === 'reminders';
   const isCalendarDenied = useCalendarPermission().query.data === 'denied';
   const isRemindersDenied = useTodoPermission().query.data === 'denied';
-  const action = { label: 'Settings', onPress: useLinks().openSystemSettings };
+  const action = { label: 'Turn on', onPress: useLinks().openSystemSettings };
   const hasTodoData = (backup.records.todos ?? backup.reminderExtras).length > 0;
   return (
     <>

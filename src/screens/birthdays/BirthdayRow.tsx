@@ -20,7 +20,7 @@ import type { Formatters } from '../../lib/locale/formatters';
 import { joinDetails } from '../../lib/text';
 import type { RootNavigation } from '../../navigation/types';
 
-/** In a narrow window, the countdown gives way to next year's age or the leap day note. */
+/** In a narrow window, next year's age or the leap day note replaces the countdown. */
 function describeDate(
   { person, date, age }: BirthdayOccurrence,
   today: CalendarDate,

@@ -40,7 +40,7 @@ export function ContactHeader({ contact }: { contact: ContactReference }): React
           number !== undefined && {
             icon: 'call',
             label: 'Call',
-            color: 'accent',
+            color: 'calls',
             onPress: () => startCall({ contact }),
           },
           number !== undefined && {

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GroupedList, type ListSection } from '../../components/GroupedList';
 import { Screen } from '../../components/Screen';
-import { PermissionNotice } from '../../components/states/PermissionNotice';
 import { useContactAliases, useContactCalls } from '../../hooks/calls';
-import { useContactsPermission } from '../../hooks/contacts';
 import { useIsOwned } from '../../hooks/entitlements';
 import { useFormatters } from '../../hooks/locale';
 import type { CallEntry } from '../../lib/calls/types';
@@ -15,6 +13,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { sizes } from '../../theme';
 import { ContactDetails } from './ContactDetails';
 import { ContactHeader } from './ContactHeader';
+import { ContactsNotice } from './ContactsNotice';
 import { ContactTodos } from './ContactTodos';
 import { PastCallRow } from './PastCallRow';
 import { SectionPlaceholder } from './SectionPlaceholder';
@@ -28,7 +27,6 @@ export function ContactScreen({ route }: RootScreenProps<'Contact'>): ReactNode 
   const aliases = useContactAliases(route.params.contact);
   // The stored id and name can be stale, so records that start on this screen take the current ones.
   const [contact] = aliases;
-  const contactsPermission = useContactsPermission();
   const { bottom } = useSafeAreaInsets();
   const { formatCount, formatNumber } = useFormatters();
   const ownsTodos = useIsOwned('todos');
@@ -52,11 +50,7 @@ export function ContactScreen({ route }: RootScreenProps<'Contact'>): ReactNode 
         ListHeaderComponent={
           <View style={styles.header}>
             <ContactHeader contact={contact} />
-            <PermissionNotice
-              permission={contactsPermission}
-              icon="people-outline"
-              message="Contacts access is off, so some details may be missing."
-            />
+            <ContactsNotice />
             <ContactDetails contact={contact} />
             {ownsTodos && <ContactTodos aliases={aliases} />}
             {ownsCallLog && sections.length === 0 && (

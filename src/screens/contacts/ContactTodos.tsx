@@ -12,7 +12,7 @@ import { sortByDue } from '../../lib/todos/lists';
 import type { Todo } from '../../lib/todos/types';
 import { SectionPlaceholder } from './SectionPlaceholder';
 
-/** These rows are not virtualized, and they stand above the calls. */
+/** These rows are in the list's header, which is not virtualized. */
 const PAGE_SIZE = 5;
 const NO_TODOS: Todo[] = [];
 

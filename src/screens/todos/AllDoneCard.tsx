@@ -22,7 +22,6 @@ export function AllDoneCard(): ReactNode {
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    marginTop: spacing.xs,
     marginBottom: sizes.rowGap,
     paddingVertical: spacing.lg,
   },

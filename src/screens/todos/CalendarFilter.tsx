@@ -38,4 +38,6 @@ export function CalendarFilter({ calendars, selectedId, onSelect }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ filter: { paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

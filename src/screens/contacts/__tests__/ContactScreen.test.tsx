@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressButton, pressByRole } from '../../../../test/actions';
 import { buildCall } from '../../../../test/builders/calls';
 import { buildTodo } from '../../../../test/builders/todos';
@@ -30,15 +30,19 @@ const SCENARIO = {
 /** The deep link and the buttons that lead from each add-on to the page. */
 const ROUTES = {
   birthdays: { link: 'birthdays', buttons: [/^Jonas Weber, /] },
-  todos: { link: 'todos', buttons: [/^Send revised quote/, /^View contact/] },
+  todos: { link: 'todos', buttons: [/^Send revised quote/, 'View contact'] },
   callLog: { link: 'calls', buttons: [/^Jonas Weber, /, 'View contact'] },
 };
 
 async function openContact(options = {}, { link, buttons } = ROUTES.callLog) {
   const app = await renderApp({ ...SCENARIO, link, ...options });
   for (const name of buttons) await pressButton(name);
+  // FlashList sets its loaded state one animation frame after its first rows.
+  await act(() => new Promise(requestAnimationFrame));
   return app;
 }
+
+afterEach(() => jest.useRealTimers());
 
 it.each([
   [['birthdays']],
@@ -106,6 +110,15 @@ it('recovers from a failed read of the calls', async () => {
   expect(screen.getByText('2 calls · 17 min')).toBeOnTheScreen();
 });
 
+it('recovers from a failed read of the contacts', async () => {
+  const { scenario } = await openContact({ isContactsReadFailing: true });
+
+  scenario.isContactsReadFailing = false;
+  await pressButton('Try again');
+
+  expect(screen.getByText('Turns 41 in 6 days')).toBeOnTheScreen();
+});
+
 it('keeps the to-dos and calls of a renamed contact', async () => {
   const contacts = [{ ...JONAS, displayName: 'Jonas Holm', phoneNumber: '020 7946 0530' }];
 
@@ -117,6 +130,7 @@ it('keeps the to-dos and calls of a renamed contact', async () => {
 
 it('keeps the row of a just completed to-do, so that the tap can be undone', async () => {
   await openContact();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
   await pressByRole('checkbox', 'Send revised quote');
 

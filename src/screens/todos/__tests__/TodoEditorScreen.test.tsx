@@ -208,6 +208,16 @@ describe('an existing to-do', () => {
     expect(screen.getByRole('heading', { name: 'Jonas Weber' })).toBeOnTheScreen();
   });
 
+  it('reuses its editor when the contact page opens it again', async () => {
+    await openExistingTodo();
+    await enterText('Notes', 'Oak');
+    await pressButton('View contact');
+
+    await pressButton(/^Send quote/);
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Oak');
+  });
+
   it('dials its contact', async () => {
     const { services } = await openExistingTodo();
 
