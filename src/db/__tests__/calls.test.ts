@@ -76,6 +76,10 @@ describe('search', () => {
     },
   );
 
+  it('finds a number with the 00 prefix by its national form', async () => {
+    expect(await isFound({ number: '0044 20 7946 0321' }, '020 7946')).toBe(true);
+  });
+
   it('finds a national number by its international form', async () => {
     expect(await isFound({ number: '020 7946 0321' }, '+44 20 7946 0321')).toBe(true);
   });

@@ -10,6 +10,7 @@ import { groupBy } from '../collections';
 import type { PhoneNumber } from '../contacts/types';
 
 const MAX_SHORT_CODE_LENGTH = 6;
+const INTERNATIONAL_PREFIX = /^00/;
 const NUMBER_SEARCH_TEXT = /^[\d\s+()./-]+$/;
 
 /** Formatting would drop these keys, which a conference dial-in needs. */
@@ -56,7 +57,8 @@ export function removeDuplicateNumbers(
 
 /** Returns the digits that a search looks in: those of `number`, then those of its national form. */
 export function getIndexedDigits(number: string): string {
-  const nationalForm = parseValidNumber(number, null)?.formatNational() ?? '';
+  const parsedNumber = parseValidNumber(number.replace(INTERNATIONAL_PREFIX, '+'), null);
+  const nationalForm = parsedNumber?.formatNational() ?? '';
   return `${parseDigits(number)} ${parseDigits(nationalForm)}`.trim();
 }
 
