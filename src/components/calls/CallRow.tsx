@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { AccessibilityProps } from 'react-native';
 import { useFormatters, useRegion } from '../../hooks/locale';
-import { useRecordEditors } from '../../hooks/recordEditors';
 import { describeCall, describeDuration } from '../../lib/calls/descriptions';
 import { formatPhoneNumber } from '../../lib/calls/phoneNumbers';
 import type { CallEntry } from '../../lib/calls/types';
+import { useRecordEditors } from '../contacts/useRecordEditors';
 import { ListRow } from '../ListRow';
 import { DirectionDisc } from './DirectionDisc';
 

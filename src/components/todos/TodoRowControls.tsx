@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { useRecordEditors } from '../../hooks/recordEditors';
 import type { DeviceCalendar } from '../../lib/calendar/types';
 import type { Todo } from '../../lib/todos/types';
 import { sizes, spacing } from '../../theme';
+import { useRecordEditors } from '../contacts/useRecordEditors';
 import { Touchable } from '../Touchable';
 import { TodoCheckbox } from './TodoCheckbox';
 

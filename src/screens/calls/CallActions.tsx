@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActionTiles } from '../../components/contacts/ActionTiles';
+import { useRecordEditors } from '../../components/contacts/useRecordEditors';
 import { useHasPhoneNumber, useStartCall } from '../../hooks/dialing';
-import { useRecordEditors } from '../../hooks/recordEditors';
 import type { CallEntry } from '../../lib/calls/types';
 import type { RootNavigation } from '../../navigation/types';
 import { useCallBackTodo } from './todoLinks';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionDisc } from '../../components/calls/DirectionDisc';
+import { useRecordEditors } from '../../components/contacts/useRecordEditors';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/locale';
-import { useRecordEditors } from '../../hooks/recordEditors';
 import { describeCall, describeDuration, DIRECTION_LABELS } from '../../lib/calls/descriptions';
 import type { CallEntry } from '../../lib/calls/types';
 import { toCalendarDate } from '../../lib/dates/calendarDate';

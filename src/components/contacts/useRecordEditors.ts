@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { shallow } from 'zustand/shallow';
-import type { RootNavigation } from '../navigation/types';
+import type { RootNavigation } from '../../navigation/types';
 
 type RecordEditors = {
   openTodoEditor: (todoId: string) => void;
