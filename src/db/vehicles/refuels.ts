@@ -35,19 +35,11 @@ export async function listRefuelsInRange(
 
 /** Returns only the columns that consumption depends on, in no defined order. */
 export async function listRefuelReadings(orm: Orm, vehicleId: string): Promise<RefuelReading[]> {
-  // Raw rows, because drizzle's mapping of thousands of rows takes longer than the query.
-  const rows = await orm.values<[string, number, number, number, number, number]>(sql`
-    select ${refuels.id}, ${refuels.date}, ${refuels.odometer}, ${refuels.litres},
-      ${refuels.fullTank}, ${refuels.isPreviousRefuelMissing}
-    from ${refuels} where ${eq(refuels.vehicleId, vehicleId)}`);
-  return rows.map(([id, date, odometer, litres, fullTank, isPreviousRefuelMissing]) => ({
-    id,
-    date,
-    odometer,
-    litres,
-    fullTank: fullTank === 1,
-    isPreviousRefuelMissing: isPreviousRefuelMissing === 1,
-  }));
+  const { id, date, odometer, litres, fullTank, isPreviousRefuelMissing } = refuels;
+  return orm
+    .select({ id, date, odometer, litres, fullTank, isPreviousRefuelMissing })
+    .from(refuels)
+    .where(eq(refuels.vehicleId, vehicleId));
 }
 
 /** Returns the stations of a vehicle's refuels, the most recently used first. */
