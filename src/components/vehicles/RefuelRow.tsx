@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { AccessibilityProps } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/narrowWindow';
 import { useVehicleFormatters } from '../../hooks/vehicles/formatters';
 import { useConsumptionHistory } from '../../hooks/vehicles/summary';
 import { joinDetails } from '../../lib/text';
@@ -33,20 +34,23 @@ function getStatusLabel({ fullTank, isPreviousRefuelMissing }: Refuel): string {
 export function RefuelRow({ refuel, fuelType, caption, ...accessibilityProps }: Props): ReactNode {
   const navigation = useNavigation<RootNavigation>();
   const formatters = useVehicleFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
   const figure = useConsumptionHistory(refuel.vehicleId).data?.figuresByRefuelId.get(refuel.id);
   const figureCaption = figure
     ? formatters.getConsumptionUnit(fuelType).symbol
     : getStatusLabel(refuel);
+  const quantityText = formatters.formatQuantity(refuel.litres, fuelType);
+  const priceText = formatters.formatAmount(refuel.totalPrice);
   return (
     <ListRow
       leading={
         <IconDisc icon={getIcon(refuel, fuelType)} color={refuel.needsReview ? 'warning' : 'car'} />
       }
-      title={joinDetails([
-        formatters.formatQuantity(refuel.litres, fuelType),
-        formatters.formatAmount(refuel.totalPrice),
+      title={isNarrowWindow ? priceText : joinDetails([quantityText, priceText])}
+      subtitle={joinDetails([
+        caption,
+        isNarrowWindow ? quantityText : formatters.formatDistance(refuel.odometer),
       ])}
-      subtitle={joinDetails([caption, formatters.formatDistance(refuel.odometer)])}
       value={figure ? formatters.formatConsumptionValue(figure, fuelType) : '—'}
       valueCaption={refuel.needsReview ? 'Needs review' : figureCaption}
       onPress={() => navigation.navigate('RefuelEditor', { refuelId: refuel.id })}

@@ -41,7 +41,9 @@ export function ConsumptionChart({ intervals, fuelType, width }: Props): ReactNo
   const firstDate = toCalendarDate(Math.min(...points.map((point) => point.date)));
   const lastDate = toCalendarDate(Math.max(...points.map((point) => point.date)));
   const dayCount = Math.max(1, countDaysBetween(firstDate, lastDate));
-  const layout = layOutLineChart(points, bounds, Math.min(dayCount, MAX_DATE_TICK_COUNT));
+  const fittingLabelCount = Math.floor((bounds.right - left) / DATE_LABEL_WIDTH);
+  const dateTickCount = Math.min(dayCount, fittingLabelCount, MAX_DATE_TICK_COUNT);
+  const layout = layOutLineChart(points, bounds, dateTickCount);
 
   function formatDateTick(date: CalendarDate): string {
     if (dayCount < MIN_DAYS_FOR_MONTH_LABELS) return formatDate(date, 'dayMonth');

@@ -102,7 +102,7 @@ export function RefuelForm({
         <Notice
           icon="warning"
           color="warning"
-          message="This imported reading was repeated or out of order. Check it and save, or delete it if it’s a double entry."
+          message="This imported reading was missing, repeated or out of order. Check it and save, or delete it if it’s a double entry."
         />
       )}
       <FormProvider {...form}>
