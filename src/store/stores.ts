@@ -28,6 +28,8 @@ export async function createStores(services: Services): Promise<Stores> {
     loadPersistedStore(storage, 'entitlements', (values) => entitlementsSchema.parse(values)),
     loadPersistedStore(storage, 'localState', (values) => localStateSchema.parse(values)),
   ]);
+  // Stores the regional defaults, so that a later change of region relabels no amount.
+  settings.saveState({}).catch(console.warn);
   const transientState = createStore(() => createTransientState(services));
   return { settings, calendarPreferences, entitlements, localState, transientState };
 }
