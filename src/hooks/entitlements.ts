@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import type { ProductId } from '../lib/purchases/products';
 import { useStores } from '../store/stores';
+import type { UpgradeRequest } from '../store/transientState';
 
 export function useIsOwned(productId: ProductId): boolean {
   return useStore(useStores().entitlements, (entitlements) => entitlements[productId]);
@@ -23,22 +24,26 @@ export function usePurchaseStatus(productId: ProductId): PurchaseStatus | null {
 
 /**
  * Returns a function that runs `action` if `productId` is owned. Otherwise it opens the upgrade
- * sheet, which runs `action` after a purchase or restore.
+ * sheet, which shows `title` and runs `action` after a purchase or restore.
  */
-export function useRequireProduct(): (productId: ProductId, action?: () => void) => void {
+export function useRequireProduct(): (
+  productId: ProductId,
+  action?: () => void,
+  title?: string,
+) => void {
   const { entitlements, transientState } = useStores();
   return useCallback(
-    (productId, action) => {
+    (productId, action, title) => {
       if (entitlements.getState()[productId]) action?.();
-      else transientState.setState({ upgradeRequest: { productId, onUnlock: action } });
+      else transientState.setState({ upgradeRequest: { productId, onUnlock: action, title } });
     },
     [entitlements, transientState],
   );
 }
 
-/** Returns the product that the upgrade sheet offers, or undefined while it is closed. */
-export function useRequestedProductId(): ProductId | undefined {
-  return useStore(useStores().transientState, (state) => state.upgradeRequest?.productId);
+/** Returns the request that the upgrade sheet shows, or null while it is closed. */
+export function useUpgradeRequest(): UpgradeRequest | null {
+  return useStore(useStores().transientState, (state) => state.upgradeRequest);
 }
 
 /** Returns a function that ends the request for `productId`, and runs its action if now owned. */

@@ -7,6 +7,8 @@ export type UpgradeRequest = {
   productId: ProductId;
   /** Continues the action that was locked. */
   onUnlock?: () => void;
+  /** Names the locked action, in place of the product's general title. */
+  title?: string;
 };
 
 export type SnackbarMessage = { text: string; action?: { label: string; onPress: () => void } };

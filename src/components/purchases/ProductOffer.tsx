@@ -13,10 +13,10 @@ import { CheckoutNotice } from './CheckoutNotice';
 import { PRODUCT_DESCRIPTIONS } from './productDescriptions';
 import { RestoreButton } from './RestoreButton';
 
-type Props = { productId: ProductId; onDecline: () => void };
+type Props = { productId: ProductId; title?: string; onDecline: () => void };
 
 /** The content of the upgrade sheet. */
-export function ProductOffer({ productId, onDecline }: Props): ReactNode {
+export function ProductOffer({ productId, title, onDecline }: Props): ReactNode {
   const checkout = useCheckout();
   const isLowWindow = useIsLowWindow();
   const { name, icon, color, upgradeTitle } = PRODUCT_DESCRIPTIONS[productId];
@@ -26,7 +26,7 @@ export function ProductOffer({ productId, onDecline }: Props): ReactNode {
         <IconDisc icon={icon} color={color} size={56} />
         <View style={styles.titles}>
           <Text role="heading" variant="title">
-            {upgradeTitle}
+            {title ?? upgradeTitle}
           </Text>
           <Text color="secondary">One purchase, no subscription.</Text>
         </View>
