@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { answerDialog, enterText, flushUpdates, openTab, pressButton } from '../../test/actions';
 import { buildTimedEvent } from '../../test/builders/events';
 import { renderApp } from '../../test/renderApp';
@@ -6,7 +8,11 @@ import { setTimeZone } from '../../test/timeZone';
 
 const DENTIST = buildTimedEvent('Dentist', '2026-06-12T09:00');
 
-afterEach(() => jest.restoreAllMocks());
+function setKeyboardHeight(height: number) {
+  useKeyboardState.mockImplementation((selector) => selector({ isVisible: height > 0, height }));
+}
+
+afterEach(() => setKeyboardHeight(0));
 
 async function openChangedForm() {
   const app = await renderApp({ link: 'todos' });
@@ -33,7 +39,7 @@ describe('a database that does not open', () => {
 });
 
 it('returns to the Week after a rendering error', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   await renderApp({
     link: 'map',
     events: [{ ...DENTIST, location: 'Mill Lane' }],
@@ -43,6 +49,7 @@ it('returns to the Week after a rendering error', async () => {
       };
     },
   });
+  consoleError.mockRestore();
 
   await pressButton('Back to my week');
 
@@ -87,6 +94,48 @@ describe('returning to the foreground', () => {
 
     expect(app.services.lifecycle.reloadCount).toBe(1);
   });
+});
+
+it('focuses a text field when its label is pressed', async () => {
+  await renderApp({ link: 'calls' });
+  await pressButton('Add call');
+  const { focus } = TextInput.prototype;
+  focus.mockClear();
+
+  fireEvent.press(screen.getByText('Duration'));
+
+  expect(focus.mock.contexts.map((input) => input.props['aria-label'])).toEqual(['Duration']);
+});
+
+it('announces the first error of a form that is not saved', async () => {
+  await openChangedForm();
+  await enterText('Title', ' ');
+
+  await pressButton('Save');
+
+  const [message] = AccessibilityInfo.announceForAccessibility.mock.lastCall;
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+});
+
+it('shows a snackbar above the keyboard', async () => {
+  setKeyboardHeight(300);
+  const app = await renderApp();
+
+  app.services.settingsPane.writeValues({ hourFrom: '20', hourTo: '8' });
+  await app.enterForeground();
+
+  expect(screen.getByTestId('snackbar')).toHaveStyle({ bottom: 308 });
+});
+
+it.each([
+  ['Calls', ['callLog', 'carManager']],
+  ['Car', ['carManager']],
+])('opens the Logs tab on %s for an owner of %j', async (name, ownedProductIds) => {
+  await renderApp({ link: 'more', ownedProductIds });
+
+  await openTab('Logs');
+
+  expect(screen.getByRole('tab', { name })).toBeSelected();
 });
 
 describe('a deep link', () => {

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -16,7 +17,8 @@ const TAB_BAR_CLEARANCE = 64;
 /** Draws the message of `useShowSnackbar`. It is mounted once, above the navigator. */
 export function Snackbar(): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const message = useStore(useStores().transientState, (state) => state.snackbarMessage);
   const showSnackbar = useShowSnackbar();
 
@@ -30,8 +32,9 @@ export function Snackbar(): ReactNode {
 
   if (!message) return null;
   const { text, action } = message;
+  const bottom = Math.max(insets.bottom + TAB_BAR_CLEARANCE, keyboardHeight + spacing.sm);
   return (
-    <View style={[styles.overlay, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+    <View testID="snackbar" style={[styles.overlay, { bottom }]}>
       <Animated.View entering={FadeInDown.duration(180)} style={styles.bar}>
         <Text style={styles.text}>{text}</Text>
         {action && (

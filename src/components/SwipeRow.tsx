@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import type { AccessibilityProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { type Deletion, useConfirmDeletion } from '../hooks/dialogs';
@@ -20,13 +20,20 @@ export function SwipeRow({ recordId, deletion, children }: Props): ReactNode {
   const styles = useStyles();
   const confirmDeletion = useConfirmDeletion();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const handleOpen = useCallback(() => setIsOpen(true), []);
+  const handleClose = useCallback(() => setIsOpen(false), []);
 
-  useEffect(() => swipeableRef.current?.reset(), [recordId]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    // `reset` does not call `onSwipeableWillClose`.
+    return handleClose;
+  }, [recordId, handleClose]);
 
   function renderDeleteButton(): ReactNode {
     return (
       <Touchable
-        aria-hidden
+        aria-hidden={!isOpen}
         onPress={() => {
           swipeableRef.current?.close();
           void confirmDeletion(deletion);
@@ -45,6 +52,8 @@ export function SwipeRow({ recordId, deletion, children }: Props): ReactNode {
     <Swipeable
       ref={swipeableRef}
       renderRightActions={renderDeleteButton}
+      onSwipeableWillOpen={handleOpen}
+      onSwipeableWillClose={handleClose}
       overshootRight={false}
       childrenContainerStyle={styles.row}
     >

@@ -69,6 +69,8 @@ export type DateTimePickerProps = {
   value: Date;
   onValueChange: (value: Date) => void;
   accessibilityLabel: string;
+  /** The text of `children`, which `accessibilityLabel` hides from a screen reader. */
+  valueText: string;
   accentColor: string;
   uses24HourClock: boolean;
   /** The formatted value, for platforms whose picker is a dialog and draws no control itself. */

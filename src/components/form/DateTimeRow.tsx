@@ -51,6 +51,7 @@ export function DateTimeRow({
         value={new Date(value)}
         onValueChange={onValueChange}
         accessibilityLabel={pickerLabels[mode]}
+        valueText={text}
         accentColor={colors[color]}
         uses24HourClock={uses24HourClock}
       >

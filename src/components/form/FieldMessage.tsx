@@ -4,8 +4,10 @@ import { sizes } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-/** Scrolls the enclosing form to an error. Its identity changes with each attempt to save. */
-export const RevealErrorContext = createContext<((view: View) => void) | null>(null);
+type RevealError = (view: View, message: string) => void;
+
+/** Scrolls the enclosing form to an error and announces it. Its identity changes with each submit. */
+export const RevealErrorContext = createContext<RevealError | null>(null);
 
 export type FieldMessageProps = {
   error?: string;
@@ -19,7 +21,7 @@ export function FieldMessage({ error, hint }: FieldMessageProps): ReactNode {
   const viewRef = useRef<View>(null);
 
   useEffect(() => {
-    if (error && viewRef.current) revealError?.(viewRef.current);
+    if (error && viewRef.current) revealError?.(viewRef.current, error);
   }, [error, revealError]);
 
   if (!error && !hint) return null;

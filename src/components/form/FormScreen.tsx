@@ -88,6 +88,8 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     navigation.setOptions({
       title,
       headerBackVisible: false,
+      // iOS 26 would draw a glass capsule around the Save disc.
+      headerRightBackgroundVisible: false,
       headerLeft: () => (
         <IconButton icon="close" label="Close" size={26} onPress={navigation.goBack} />
       ),

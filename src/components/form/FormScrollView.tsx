@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactNode, useCallback, useRef } from 'react';
-import type { View } from 'react-native';
+import { AccessibilityInfo, type View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ContentColumn } from '../ContentColumn';
 import { RevealErrorContext } from './FieldMessage';
@@ -16,9 +16,10 @@ export function FormScrollView({ submitCount, children }: Props): ReactNode {
   const revealedSubmitCountRef = useRef(0);
 
   const revealError = useCallback(
-    (errorView: View) => {
+    (errorView: View, message: string) => {
       if (revealedSubmitCountRef.current === submitCount || !columnRef.current) return;
       revealedSubmitCountRef.current = submitCount;
+      AccessibilityInfo.announceForAccessibility(message);
       errorView.measureLayout(columnRef.current, (_left, top) =>
         scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FIELD_CLEARANCE) }),
       );

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useImperativeHandle, useRef } from 'react';
 import {
   type Control,
   type FieldPathByValue,
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { Pressable, type TextInputProps } from 'react-native';
 import { createThemedStyles, sizes } from '../../theme';
 import { Text } from '../Text';
 import { TextInput } from '../TextInput';
@@ -46,26 +46,31 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  useImperativeHandle(ref, () => inputRef.current);
   const isLabelled = layout === 'labelled';
   return (
-    <FormRow label={isLabelled ? label : undefined} error={error?.message} hint={hint}>
-      <TextInput
-        ref={ref}
-        aria-label={label}
-        placeholder={isLabelled ? undefined : label}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        multiline={layout === 'multiline'}
-        style={[styles[layout], error && styles.invalid]}
-        {...inputProps}
-      />
-      {unit ? (
-        <Text variant="field" color="secondary">
-          {unit}
-        </Text>
-      ) : null}
-    </FormRow>
+    // The label and the unit extend the input's touch target.
+    <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
+      <FormRow label={isLabelled ? label : undefined} error={error?.message} hint={hint}>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          placeholder={isLabelled ? undefined : label}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          multiline={layout === 'multiline'}
+          style={[styles[layout], error && styles.invalid]}
+          {...inputProps}
+        />
+        {unit ? (
+          <Text variant="field" color="secondary">
+            {unit}
+          </Text>
+        ) : null}
+      </FormRow>
+    </Pressable>
   );
 }
 

@@ -9,6 +9,7 @@ export function DeviceDateTimePicker({
   value,
   onValueChange,
   accessibilityLabel,
+  valueText,
   accentColor,
   uses24HourClock,
   children,
@@ -33,6 +34,7 @@ export function DeviceDateTimePicker({
     <Pressable
       role="button"
       accessibilityLabel={accessibilityLabel}
+      accessibilityValue={{ text: valueText }}
       style={({ pressed }) => pressed && styles.pressed}
       onPress={() => DateTimePickerAndroid.open({ ...pickerOptions, is24Hour: uses24HourClock })}
     >

@@ -70,3 +70,11 @@ it('reports the date that the native picker returns', () => {
 
   expect(onValueChange).toHaveBeenCalledWith(expected);
 });
+
+it('announces the value of the Android picker', () => {
+  const platformName = jest.replaceProperty(Platform, 'OS', 'android');
+  render(<DeviceDateTimePicker accessibilityLabel="Date" valueText="12 Jun 2026" />);
+  platformName.restore();
+
+  expect(screen.getByLabelText('Date')).toHaveAccessibilityValue({ text: '12 Jun 2026' });
+});
