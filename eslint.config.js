@@ -66,6 +66,8 @@ const MISSING_IN_HERMES = [
 module.exports = defineConfig([
   { ignores: ['**/build', 'ios', 'android', 'test-results', '**/.expo'] },
   expoConfig,
+  // Without it, import/no-cycle parses the source of every imported package.
+  { settings: { 'import/ignore': ['node_modules'] } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts?(x)'],
@@ -104,6 +106,12 @@ module.exports = defineConfig([
         { paths: [...LARGE_PACKAGE_ROOTS, DEVICE_APIS], patterns: [DEVICE_MODULES] },
       ],
     },
+  },
+  // A development build runs the fakes on Hermes.
+  {
+    files: ['dev/**/*.ts?(x)'],
+    ignores: ['**/__tests__/**'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
   },
   {
     files: ['index.ts', 'src/services/device/**'],
