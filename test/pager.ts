@@ -14,8 +14,10 @@ export function fireSwipe(pager: ReturnType<typeof screen.getByTestId>, directio
   }
 }
 
-/** Swipes the `Pager` whose `pageName` is given by one page. */
-export async function swipePager(pageName: string, direction: Direction) {
+/** Swipes the `Pager` whose `pageName` is given, one page at a time. */
+export async function swipePager(pageName: string, direction: Direction, swipeCount = 1) {
   const pager = await screen.findByTestId(`${pageName}-pager`);
-  await flushUpdates(() => fireSwipe(pager, direction));
+  for (let index = 0; index < swipeCount; index += 1) {
+    await flushUpdates(() => fireSwipe(pager, direction));
+  }
 }

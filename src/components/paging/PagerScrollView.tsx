@@ -11,7 +11,9 @@ import { useLatestCallback } from '../../hooks/latestCallback';
 import { listMountedIndexes, PageContent, type RenderPage } from './PageContent';
 
 // The content is a fixed row of page-wide slots, so a swipe needs no correction of the offset.
-// When the index reaches either end of the row, it is assigned to the centre slot again.
+// Any other change of `index` replaces the pages in the visible slot: a scroll command is not part
+// of React's commit, and would show empty slots until the commit is mounted.
+// A swipe that reaches either end of the row continues from the centre slot.
 const CENTER_SLOT = 100;
 const LAST_SLOT = 2 * CENTER_SLOT;
 
@@ -43,9 +45,8 @@ export function PagerScrollView({
   // True from a jump until the scroll view reports the new slot. Other reports are then outdated.
   const isJumpPendingRef = useRef(false);
   const scrollOffset = useSharedValue(CENTER_SLOT * width);
-  const [firstIndex, setFirstIndex] = useState(index - CENTER_SLOT);
-  const slot = index - firstIndex;
-  if (slot <= 0 || slot >= LAST_SLOT) setFirstIndex(index - CENTER_SLOT);
+  const [slot, setSlot] = useState(CENTER_SLOT);
+  const firstIndex = index - slot;
 
   const jumpToSlot = useLatestCallback(() => {
     visibleSlotRef.current = slot;
@@ -61,6 +62,7 @@ export function PagerScrollView({
       isJumpPendingRef.current = false;
     } else if (slotDistance === 1 && !isJumpPendingRef.current) {
       visibleSlotRef.current = visibleSlot;
+      setSlot(visibleSlot > 0 && visibleSlot < LAST_SLOT ? visibleSlot : CENTER_SLOT);
       onIndexChange(firstIndex + visibleSlot);
     } else {
       jumpToSlot();
@@ -105,13 +107,14 @@ export function PagerScrollView({
     >
       {listMountedIndexes(index).map((pageIndex) => (
         <View
-          key={pageIndex}
+          // Keyed by slot, because a scroll view that snaps to views follows one that moves.
+          key={pageIndex - firstIndex}
           aria-hidden={pageIndex !== index}
           collapsable={false}
           style={[styles.page, { width }]}
         >
           {(pageIndex === index || shouldMountNeighbors) && (
-            <PageContent index={pageIndex} renderPage={renderPage} />
+            <PageContent key={pageIndex} index={pageIndex} renderPage={renderPage} />
           )}
         </View>
       ))}
