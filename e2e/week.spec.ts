@@ -42,6 +42,28 @@ test('the pager shows a week that was selected while it was hidden', async ({ pa
   await expect(page.getByRole('button', HANDOVER)).toBeInViewport(FULLY_VISIBLE);
 });
 
+test('Today returns from the adjacent week', async ({ page }) => {
+  await openApp(page, { scenario });
+  await expect(page.getByRole('button', DENTIST)).toBeInViewport(FULLY_VISIBLE);
+  await performTouchDrag(page, { x: 360, y: 200 }, { x: 90, y: 200 });
+  await expect(page.getByRole('button', HANDOVER)).toBeInViewport(FULLY_VISIBLE);
+
+  await pressButton(page, 'Today');
+
+  await expect(page.getByRole('button', DENTIST)).toBeInViewport(FULLY_VISIBLE);
+});
+
+test('the grid opens at the current time after a rotation in Day', async ({ page }) => {
+  await openApp(page, { scenario });
+  await pressButton(page, 'Monday 4 January');
+  await page.setViewportSize(LANDSCAPE_SIZE);
+  await page.getByText('Nothing logged').waitFor();
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByTestId('now-line')).toBeInViewport();
+});
+
 test.describe('landscape', () => {
   test.use({ viewport: LANDSCAPE_SIZE });
 
@@ -56,7 +78,9 @@ test.describe('landscape', () => {
     await expect(page.getByTestId('hour-grid')).toHaveJSProperty('scrollTop', 470);
   });
 
-  test('a held event follows the pointer, and scrolls the grid at its edge', async ({ page }) => {
+  test('a dragged event follows the pointer, and scrolls the grid at its edge', async ({
+    page,
+  }) => {
     await openApp(page, { scenario });
     await expect(page.getByRole('button', DENTIST)).toBeInViewport();
     const from = await getCenter(page.getByRole('button', DENTIST));

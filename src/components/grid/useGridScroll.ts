@@ -58,6 +58,8 @@ export function useGridScroll(
       scrollEventThrottle: 16,
       onScroll,
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
+        // A grid that mounts under another screen can have no height, and then cannot scroll.
+        if (nativeEvent.layout.height === 0) return;
         const isFirstLayout = viewportHeightRef.current === null;
         viewportHeightRef.current = nativeEvent.layout.height;
         if (isFirstLayout) scrollViewRef.current?.scrollTo({ y: initialOffset, animated: false });
