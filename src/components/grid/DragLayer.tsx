@@ -41,7 +41,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Moves or resizes a held event, and creates an event in a held free slot. */
+/** After a long press, moves or resizes an event, or creates one in a free slot. */
 export function DragLayer({
   firstDate,
   layout,

@@ -13,7 +13,7 @@ import { joinDetails } from '../../lib/text';
 import { Touchable } from '../Touchable';
 import { EventBlock } from './EventBlock';
 import { TIMING_ACTIONS } from './timingActions';
-import { HOLD_DURATION_MS } from './useDragGesture';
+import { LONG_PRESS_DURATION_MS } from './useDragGesture';
 
 const MIN_WIDTH_FOR_START_TIME = 64;
 const MIN_WIDTH_FOR_ALL_DETAILS = 140;
@@ -46,8 +46,8 @@ function getBlockTexts(props: Props): { title: string; detail?: string } {
   return { title, detail: width >= MIN_WIDTH_FOR_START_TIME ? startTime : undefined };
 }
 
-/** A hold starts a drag. Handling it keeps its release from counting as a press too. */
-function ignoreHold(): void {}
+/** A long press starts a drag. Handling it keeps its release from counting as a press too. */
+function ignoreLongPress(): void {}
 
 /** A reload creates new event objects, so they are compared by value. */
 function arePropsEqual(previous: Props, next: Props): boolean {
@@ -71,8 +71,8 @@ export const GridEvent = memo(function GridEvent(props: Props): ReactNode {
       accessibilityActions={onMove && ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={runAccessibilityAction}
       onPress={() => onOpen(event)}
-      onLongPress={ignoreHold}
-      delayLongPress={HOLD_DURATION_MS}
+      onLongPress={ignoreLongPress}
+      delayLongPress={LONG_PRESS_DURATION_MS}
       style={[styles.target, { left, top, width, height }]}
     >
       <EventBlock

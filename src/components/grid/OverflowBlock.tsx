@@ -8,10 +8,14 @@ import type { GridOverflow } from '../../lib/layout/gridLayout';
 import type { Formatters } from '../../lib/locale/formatters';
 import { joinDetails } from '../../lib/text';
 import { createThemedStyles } from '../../theme';
+import { ColorDot } from '../ColorDot';
 import { OptionSheet } from '../OptionSheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { BLOCK_RADIUS } from './EventBlock';
+
+const MAX_DOT_COUNT = 3;
+const MIN_HEIGHT_FOR_DOTS = 36;
 
 type Props = {
   overflow: GridOverflow<VisibleEvent>;
@@ -25,6 +29,7 @@ export function OverflowBlock({ overflow, formatters, onOpen }: Props): ReactNod
   const [isListOpen, setIsListOpen] = useState(false);
   const { segments, frame } = overflow;
   const title = `${segments.length} more events`;
+  const dotSegments = frame.height < MIN_HEIGHT_FOR_DOTS ? [] : segments.slice(0, MAX_DOT_COUNT);
   return (
     <>
       <Touchable
@@ -37,6 +42,11 @@ export function OverflowBlock({ overflow, formatters, onOpen }: Props): ReactNod
           <Text variant="event" numberOfLines={1} adjustsFontSizeToFit isCentered isTabular isFixed>
             {`+${segments.length}`}
           </Text>
+          <View style={styles.dots}>
+            {dotSegments.map(({ event }, index) => (
+              <ColorDot key={index} color={event.color} size={6} />
+            ))}
+          </View>
         </View>
       </Touchable>
       {isListOpen && (
@@ -67,4 +77,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.switchTrack,
     backgroundColor: colors.raised,
   },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 3, marginTop: 3 },
 }));

@@ -14,7 +14,7 @@ import {
 } from '../../lib/layout/drag';
 import type { GridGeometry } from '../../lib/layout/gridGeometry';
 
-export const HOLD_DURATION_MS = 350;
+export const LONG_PRESS_DURATION_MS = 350;
 
 type Touch = { target: DragTarget; startY: number; startScrollOffset: number; translation: Point };
 
@@ -39,7 +39,7 @@ function getGridTranslation(
   return { x: translation.x, y: translation.y + scrollOffset - startScrollOffset };
 }
 
-/** Recognizes a hold and drag anywhere on a page, and computes its snapped offset on the UI thread. */
+/** Recognizes a long press and drag on a page, and computes its snapped offset on the UI thread. */
 export function useDragGesture(options: Options): {
   gesture: PanGesture;
   offset: SharedValue<DragOffset>;
@@ -70,7 +70,7 @@ export function useDragGesture(options: Options): {
       Gesture.Pan()
         .withTestId(testId)
         .maxPointers(1)
-        .activateAfterLongPress(HOLD_DURATION_MS)
+        .activateAfterLongPress(LONG_PRESS_DURATION_MS)
         .onStart(({ x, y }) => {
           const target = findDragTarget(areas, { x, y }, geometry);
           if (!target) return;

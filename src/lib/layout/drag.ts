@@ -68,7 +68,7 @@ function getFreeSlot(point: Point, geometry: GridGeometry): DragArea {
   };
 }
 
-/** Returns what a hold at `point` drags: a block, its lower edge or a free hour. Null on a "+n". */
+/** Returns the drag target at `point`: a block, its lower edge or a free hour. Null on a "+n". */
 export function findDragTarget(
   areas: DragAreas,
   point: Point,

@@ -1,7 +1,9 @@
 import { MINUTES_PER_HOUR } from '../dates/calendarDate';
 
 export const MIN_BLOCK_HEIGHT = 24;
-export const MIN_BLOCK_WIDTH = 32;
+
+/** Fits a word of about six letters, so that titles wrap between words. */
+export const MIN_BLOCK_WIDTH = 44;
 
 /** The distance between a block's frame, which takes the touches, and its drawing. */
 export const BLOCK_INSET = 1;

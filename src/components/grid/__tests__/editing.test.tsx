@@ -131,7 +131,7 @@ describe('dragging an event', () => {
 });
 
 describe('a new event', () => {
-  it('starts at a held free slot', async () => {
+  it('starts at a long-pressed free slot', async () => {
     await renderGrid();
 
     await performDrag(getPoint(4, 14.6), getPoint(4, 14.6));
@@ -139,7 +139,7 @@ describe('a new event', () => {
     expectEditorStart('12 Jun 2026', '14:30');
   });
 
-  it('starts on the day of a held row', async () => {
+  it('starts on the day of a long-pressed row', async () => {
     await renderApp();
 
     await flushUpdates(() => fireEvent(screen.getByTestId('day-row-2026-06-13'), 'longPress'));

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildTiming } from '../../../../test/builders/grid';
+import { buildTimingByDuration } from '../../../../test/builders/grid';
 import { assertProperty } from '../../../../test/property';
 import { setTimeZone, TIME_ZONES } from '../../../../test/timeZone';
 import { addCalendarDays, toInstant } from '../../dates/calendarDate';
@@ -14,8 +14,8 @@ function countEventsPerDay(event) {
 }
 
 it('orders a day by all-day events first, then by start', () => {
-  const lunch = buildTiming('2026-06-10T12:00');
-  const nightTrain = buildTiming('2026-06-09T23:00', 480);
+  const lunch = buildTimingByDuration('2026-06-10T12:00');
+  const nightTrain = buildTimingByDuration('2026-06-09T23:00', 480);
   const holiday = { allDay: true, start: '2026-06-10', end: '2026-06-11' } as const;
 
   expect(indexEventsByDay([lunch, nightTrain, holiday], WEEK).get('2026-06-10')).toEqual([
@@ -35,7 +35,9 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
   });
 
   it('keeps an event that ends at midnight off the next day', () => {
-    expect(countEventsPerDay(buildTiming('2026-06-12T22:00', 120))).toEqual([0, 0, 0, 0, 1, 0, 0]);
+    expect(countEventsPerDay(buildTimingByDuration('2026-06-12T22:00', 120))).toEqual([
+      0, 0, 0, 0, 1, 0, 0,
+    ]);
   });
 
   it('puts an event that outlasts the range on every day', () => {

@@ -1,4 +1,4 @@
-import { buildGeometry, buildTiming } from '../../../../test/builders/grid';
+import { buildGeometry, buildTimingByDuration } from '../../../../test/builders/grid';
 import { setTimeZone } from '../../../../test/timeZone';
 import { createRange } from '../../collections';
 import { findDragTarget, getDraggedFrame, getDragOffset, ZERO_OFFSET } from '../drag';
@@ -11,7 +11,7 @@ const GEOMETRY = buildGeometry();
 
 /** Returns the target of a hold at `y` on Monday's only event. */
 function holdEvent(time: string, y: number, geometry = GEOMETRY) {
-  return findTarget([buildTiming(`${MONDAY}T${time}`)], { x: 10, y }, geometry);
+  return findTarget([buildTimingByDuration(`${MONDAY}T${time}`)], { x: 10, y }, geometry);
 }
 
 function findTarget(timings, point, geometry = GEOMETRY) {
@@ -40,11 +40,11 @@ describe('findDragTarget', () => {
   it('takes a free hour from the quarter under the finger', () => {
     const slot = findTarget([], { x: 250, y: 620 });
 
-    expect(getSlotTiming(slot, MONDAY)).toEqual(buildTiming('2026-06-10T10:15'));
+    expect(getSlotTiming(slot, MONDAY)).toEqual(buildTimingByDuration('2026-06-10T10:15'));
   });
 
   it('finds nothing to drag on a "+n"', () => {
-    const timings = createRange(0, 4).map(() => buildTiming('2026-06-08T09:00'));
+    const timings = createRange(0, 4).map(() => buildTimingByDuration('2026-06-08T09:00'));
 
     expect(findTarget(timings, { x: 100, y: 570 })).toBeNull();
   });
@@ -123,22 +123,22 @@ describe('applyDragOffset', () => {
   it('keeps the wall-clock time across a daylight-saving change', () => {
     setTimeZone('Europe/Berlin');
 
-    const timing = applyDragOffset(buildTiming('2026-03-28T10:00'), 'move', {
+    const timing = applyDragOffset(buildTimingByDuration('2026-03-28T10:00'), 'move', {
       dayCount: 1,
       minuteCount: 0,
     });
 
-    expect(timing).toEqual(buildTiming('2026-03-29T10:00'));
+    expect(timing).toEqual(buildTimingByDuration('2026-03-29T10:00'));
   });
 
   it('leaves a start with seconds unchanged without an offset', () => {
-    const timing = buildTiming('2026-06-08T09:00:30');
+    const timing = buildTimingByDuration('2026-06-08T09:00:30');
 
     expect(applyDragOffset(timing, 'move', ZERO_OFFSET)).toEqual(timing);
   });
 
   it('does not shorten an event to nothing', () => {
-    const timing = buildTiming('2026-06-08T09:00', 15);
+    const timing = buildTimingByDuration('2026-06-08T09:00', 15);
 
     expect(applyDragOffset(timing, 'resize', { dayCount: 0, minuteCount: -15 })).toEqual(timing);
   });

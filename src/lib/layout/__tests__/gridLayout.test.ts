@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildGeometry, buildTiming } from '../../../../test/builders/grid';
+import { buildGeometry, buildTimingByDuration } from '../../../../test/builders/grid';
 import { assertProperty } from '../../../../test/property';
 import { setTimeZone, TIME_ZONES } from '../../../../test/timeZone';
 import { filterEventsInRange } from '../../calendar/occurrences';
@@ -16,18 +16,19 @@ import { layOutGrid } from '../gridLayout';
 
 const MONDAY = '2026-06-08';
 const OFFICE_HOURS = { hourFrom: 8, hourTo: 18 };
+const THREE_COLUMNS = { dayWidth: 150 };
 
 function layOutWeek(events, geometryOverrides = {}) {
   return layOutGrid(events, MONDAY, buildGeometry(geometryOverrides));
 }
 
-function listFrames(events) {
-  return layOutWeek(events).blocks.map(({ frame }) => frame);
+function listFrames(events, geometryOverrides = {}) {
+  return layOutWeek(events, geometryOverrides).blocks.map(({ frame }) => frame);
 }
 
 describe('position', () => {
   it('sizes a block by its duration in the column of its day', () => {
-    expect(listFrames([buildTiming('2026-06-10T09:30', 90)])).toEqual([
+    expect(listFrames([buildTimingByDuration('2026-06-10T09:30', 90)])).toEqual([
       { left: 240, top: 570, width: 120, height: 90 },
     ]);
   });
@@ -37,7 +38,11 @@ describe('position', () => {
     (date) => {
       setTimeZone('Europe/Berlin');
 
-      const { blocks } = layOutGrid([buildTiming(`${date}T10:00`)], date, buildGeometry());
+      const { blocks } = layOutGrid(
+        [buildTimingByDuration(`${date}T10:00`)],
+        date,
+        buildGeometry(),
+      );
 
       expect(blocks[0].frame).toMatchObject({ top: 600, height: 60 });
     },
@@ -46,7 +51,7 @@ describe('position', () => {
   it.each([0, 15])(
     'draws %i minutes at the minimum height and keeps the true end',
     (minuteCount) => {
-      const [block] = layOutWeek([buildTiming('2026-06-08T09:00', minuteCount)]).blocks;
+      const [block] = layOutWeek([buildTimingByDuration('2026-06-08T09:00', minuteCount)]).blocks;
 
       expect(block).toMatchObject({
         frame: { height: MIN_BLOCK_HEIGHT },
@@ -56,7 +61,10 @@ describe('position', () => {
   );
 
   it('keeps an event that ends at midnight off the next day', () => {
-    const events = [buildTiming('2026-06-12T22:00', 120), buildTiming('2026-06-13T00:00', 30)];
+    const events = [
+      buildTimingByDuration('2026-06-12T22:00', 120),
+      buildTimingByDuration('2026-06-13T00:00', 30),
+    ];
 
     expect(listFrames(events)).toEqual([
       { left: 480, top: 1320, width: 120, height: 120 },
@@ -65,7 +73,7 @@ describe('position', () => {
   });
 
   it('cuts an overnight event at midnight', () => {
-    expect(layOutWeek([buildTiming('2026-06-08T22:00', 240)]).blocks).toMatchObject([
+    expect(layOutWeek([buildTimingByDuration('2026-06-08T22:00', 240)]).blocks).toMatchObject([
       { frame: { left: 0, top: 1320, height: 120 }, segment: { isClampedAtBottom: true } },
       { frame: { left: 120, top: 0, height: 120 }, segment: { isClampedAtTop: true } },
     ]);
@@ -74,7 +82,7 @@ describe('position', () => {
   it('leaves events of a day or more to the all-day strip', () => {
     const events = [
       { allDay: true, start: MONDAY, end: '2026-06-09' },
-      buildTiming('2026-06-08T09:00', MINUTES_PER_DAY),
+      buildTimingByDuration('2026-06-08T09:00', MINUTES_PER_DAY),
     ];
 
     expect(listFrames(events)).toEqual([]);
@@ -92,7 +100,7 @@ describe('visible hours', () => {
     'fits in an event that %s them',
     (_, time, minuteCount, frame, isClampedAtTop, isClampedAtBottom) => {
       const [block] = layOutWeek(
-        [buildTiming(`${MONDAY}T${time}`, minuteCount)],
+        [buildTimingByDuration(`${MONDAY}T${time}`, minuteCount)],
         OFFICE_HOURS,
       ).blocks;
 
@@ -103,7 +111,10 @@ describe('visible hours', () => {
 
 describe('overlaps', () => {
   it('puts overlapping events side by side', () => {
-    const events = [buildTiming('2026-06-08T09:30'), buildTiming('2026-06-08T09:00')];
+    const events = [
+      buildTimingByDuration('2026-06-08T09:30'),
+      buildTimingByDuration('2026-06-08T09:00'),
+    ];
 
     expect(listFrames(events)).toMatchObject([
       { top: 540, left: 0, width: 60 },
@@ -112,29 +123,36 @@ describe('overlaps', () => {
   });
 
   it('gives consecutive events the full width', () => {
-    const events = [buildTiming('2026-06-08T09:00'), buildTiming('2026-06-08T10:00')];
+    const events = [
+      buildTimingByDuration('2026-06-08T09:00'),
+      buildTimingByDuration('2026-06-08T10:00'),
+    ];
 
     expect(listFrames(events)).toMatchObject([{ width: 120 }, { width: 120 }]);
   });
 
   it('widens a block into the free columns at its right', () => {
     const events = [
-      buildTiming('2026-06-08T09:00', 240),
-      buildTiming('2026-06-08T09:00'),
-      buildTiming('2026-06-08T09:00'),
-      buildTiming('2026-06-08T11:00'),
+      buildTimingByDuration('2026-06-08T09:00', 240),
+      buildTimingByDuration('2026-06-08T09:00'),
+      buildTimingByDuration('2026-06-08T09:00'),
+      buildTimingByDuration('2026-06-08T11:00'),
     ];
 
-    expect(listFrames(events).at(-1)).toMatchObject({ top: 660, left: 40, width: 80 });
+    expect(listFrames(events, THREE_COLUMNS).at(-1)).toMatchObject({
+      top: 660,
+      left: 50,
+      width: 100,
+    });
   });
 
   it('collapses the events that do not fit into the last column', () => {
-    const events = createRange(0, 5).map(() => buildTiming('2026-06-08T09:00'));
+    const events = createRange(0, 5).map(() => buildTimingByDuration('2026-06-08T09:00'));
 
-    expect(layOutWeek(events)).toMatchObject({
+    expect(layOutWeek(events, THREE_COLUMNS)).toMatchObject({
       blocks: { length: 2 },
       overflows: [
-        { segments: { length: 3 }, frame: { left: 80, top: 540, width: 40, height: 60 } },
+        { segments: { length: 3 }, frame: { left: 100, top: 540, width: 50, height: 60 } },
       ],
     });
   });
@@ -151,7 +169,7 @@ describe.each(TIME_ZONES)('any week in %s', (timeZone) => {
       hourFrom: fc.integer({ min: 0, max: 11 }),
       hourTo: fc.integer({ min: 12, max: 24 }),
       hourHeight: fc.integer({ min: 48, max: 100 }),
-      dayWidth: fc.integer({ min: 64, max: 340 }),
+      dayWidth: fc.integer({ min: 2 * MIN_BLOCK_WIDTH, max: 340 }),
       spans: fc.array(
         fc.tuple(
           fc.integer({ min: -MINUTES_PER_DAY, max: 5 * MINUTES_PER_DAY }),

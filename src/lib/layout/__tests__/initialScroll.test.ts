@@ -1,14 +1,19 @@
-import { buildGeometry, buildTiming } from '../../../../test/builders/grid';
+import { buildGeometry, buildTimingByDuration } from '../../../../test/builders/grid';
 import { getInitialMinute, getInitialOffset } from '../initialScroll';
 
 const NOW = new Date('2026-06-10T15:40').getTime();
 
 it('opens today at the current time', () => {
-  expect(getInitialMinute('2026-06-10', [buildTiming('2026-06-10T07:00')], NOW)).toBe(940);
+  expect(getInitialMinute('2026-06-10', [buildTimingByDuration('2026-06-10T07:00')], NOW)).toBe(
+    940,
+  );
 });
 
 it('opens another day at the first event that starts on it', () => {
-  const events = [buildTiming('2026-06-12T14:00'), buildTiming('2026-06-11T06:00', 1200)];
+  const events = [
+    buildTimingByDuration('2026-06-12T14:00'),
+    buildTimingByDuration('2026-06-11T06:00', 1200),
+  ];
 
   expect(getInitialMinute('2026-06-12', events, NOW)).toBe(840);
 });
