@@ -1,7 +1,7 @@
 import { createCalendarSample } from '../../dev/sampleData/calendar';
 import type { DevScenario } from '../../dev/scenario';
 import { openApp, pressButton, test } from '../support/app';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, LANDSCAPE_SIZE } from '../support/captureScreen';
 
 const SAMPLE = createCalendarSample({ today: '2027-01-08', variant: 'typical' });
 
@@ -34,8 +34,7 @@ for (const [state, scenario] of Object.entries(SHARED_STATES)) {
 
   test(`search ${state}`, async ({ page }) => {
     await openApp(page, { path: 'search', scenario });
-    const hasSearchField = state !== 'denied' && state !== 'hidden';
-    if (hasSearchField) await page.getByRole('searchbox').fill('or');
+    await page.getByRole('searchbox').fill('or');
     await captureScreen(page, `search-${state}`);
   });
 }
@@ -68,6 +67,15 @@ test('month jump sheet', async ({ page }) => {
 test('year at a later week', async ({ page }) => {
   await openApp(page, { path: 'year', now: '2026-10-29T10:40:00Z' });
   await captureScreen(page, 'year-later-week');
+});
+
+test('search in landscape', async ({ page }) => {
+  await page.setViewportSize(LANDSCAPE_SIZE);
+  await openApp(page);
+  await pressButton(page, 'Search');
+  await captureScreen(page, 'search-prompt');
+  await page.getByRole('searchbox').fill('or');
+  await captureScreen(page, 'search-default');
 });
 
 test('search prompt and year sheet', async ({ page }) => {

@@ -122,3 +122,12 @@ describe('Search', () => {
     expect(await screen.findByText('Bring the form')).toBeOnTheScreen();
   });
 });
+
+it('returns to the week with its own back button in landscape', async () => {
+  await renderApp({ orientation: 'landscape' });
+  await pressButton('Search');
+
+  await pressButton('Back');
+
+  expect(screen.getByTestId('hour-grid')).toBeOnTheScreen();
+});
