@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type CalendarDate, getDateParts } from '../../lib/dates/calendarDate';
-import { type ColorName, radius, type typography, useTheme } from '../../theme';
+import { type ColorName, type fontWeights, radius, type typography, useTheme } from '../../theme';
 import { Text } from '../Text';
 
 type Props = {
@@ -11,17 +11,25 @@ type Props = {
   color: ColorName;
   isFilled: boolean;
   variant?: keyof typeof typography;
+  weight?: keyof typeof fontWeights;
 };
 
 /** The day of the month, optionally on a solid disc. */
-export function DateDisc({ date, size, color, isFilled, variant = 'heading' }: Props): ReactNode {
+export function DateDisc({
+  date,
+  size,
+  color,
+  isFilled,
+  variant = 'heading',
+  weight = 'semibold',
+}: Props): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = isFilled ? colors[color] : undefined;
   return (
     <View collapsable={false} style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       <Text
         variant={variant}
-        weight="semibold"
+        weight={weight}
         color={isFilled ? 'onAccent' : color}
         isTabular
         isFixed

@@ -66,6 +66,7 @@ export function DayPicker({ month, selectedDate, onSelect }: Props): ReactNode {
                   size={34}
                   variant="rowTitle"
                   color={getDateColor(date)}
+                  weight={containsDate(grid.month, date) ? 'semibold' : 'regular'}
                   isFilled={date === today}
                 />
               </Touchable>

@@ -3,12 +3,13 @@ import {
   createCalendarDate,
   type DateRange,
   getDateParts,
+  parseCalendarDate,
 } from '../dates/calendarDate';
 import { getThursday, getWeekRange } from '../dates/ranges';
 
-/** Returns null unless `text` is a year from 1000 to 9998. The last week of 9999 ends in 10000. */
+/** Returns null unless `text` is a year whose dates `parseCalendarDate` accepts. */
 export function parseYear(text: string | undefined): number | null {
-  return text && /^[1-9]\d{3}$/.test(text) && text !== '9999' ? Number(text) : null;
+  return text && parseCalendarDate(`${text}-01-01`) ? Number(text) : null;
 }
 
 /** Returns the year that the ISO week of `date` belongs to. */

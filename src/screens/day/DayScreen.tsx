@@ -28,6 +28,8 @@ export function DayScreen({ navigation, route }: CalendarViewScreenProps<'Day'>)
   const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
   const date = parseCalendarDate(route.params?.date) ?? today;
   const weekdayName = formatDate(date, isNarrowWindow ? 'weekdayShort' : 'weekday');
+  const monthName = formatDate(date, isNarrowWindow ? 'monthShort' : 'month');
+  const { year, day } = getDateParts(date);
   const weekNumber = getWeekNumber(getWeekRange(date, weekStart));
 
   function selectDate(newDate: CalendarDate): void {
@@ -37,8 +39,8 @@ export function DayScreen({ navigation, route }: CalendarViewScreenProps<'Day'>)
   return (
     <Screen>
       <ScreenHeader
-        title={`${weekdayName} ${getDateParts(date).day}`}
-        subtitle={joinDetails([formatDate(date, 'monthYear'), `Week ${weekNumber}`])}
+        title={`${weekdayName} ${day}`}
+        subtitle={joinDetails([`${monthName} ${year}`, `Week ${weekNumber}`])}
         titleAction={{ hint: 'Jumps to another date', onPress: () => setIsJumpSheetOpen(true) }}
         onBack={navigation.goBack}
         isCompact={isLowWindow}

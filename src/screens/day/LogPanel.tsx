@@ -7,7 +7,7 @@ import { createThemedStyles, sizes, spacing } from '../../theme';
 import { LogCard } from './LogCard';
 
 /** The share of the window's height that the fully visible rows can take. */
-const MAX_WINDOW_FRACTION = 0.18;
+const MAX_WINDOW_FRACTION = 0.16;
 
 /** The log under the hours in portrait. It takes no space on a day without entries. */
 export function LogPanel({ date }: { date: CalendarDate }): ReactNode {

@@ -8,7 +8,7 @@ import { SkeletonList } from '../../components/states/SkeletonList';
 import { useToday } from '../../hooks/clock';
 import { useEvents } from '../../hooks/events/eventQueries';
 import { useSelectedWeek } from '../../hooks/selectedDate';
-import { containsDate } from '../../lib/dates/calendarDate';
+import { getDefaultDate } from '../../lib/dates/pageIndexes';
 import { listLocatedEvents } from '../../lib/map/placement';
 import { MapContent } from './MapContent';
 import { MapFrame } from './MapFrame';
@@ -27,7 +27,7 @@ export function MapScreen(): ReactNode {
   const week = useSelectedWeek();
   const { data: events, isError, refetch } = useEvents(week);
   const locatedEvents = useMemo(() => events && listLocatedEvents(events), [events]);
-  const newEventDate = containsDate(week, today) ? today : week.start;
+  const newEventDate = getDefaultDate(week, today);
 
   return (
     <Screen>

@@ -1,9 +1,13 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDateButtonProps } from '../../components/calendar/useDateButtonProps';
 import { WeekdayLabels } from '../../components/calendar/WeekdayLabels';
 import { useCalendarActions } from '../../components/events/useCalendarActions';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useToday } from '../../hooks/clock';
+import { useFormatters } from '../../hooks/locale';
+import { useIsNarrowWindow } from '../../hooks/narrowWindow';
 import { type CalendarDate, containsDate, listDates } from '../../lib/dates/calendarDate';
 import type { MonthGrid } from '../../lib/dates/monthGrid';
 import { getWeekNumber } from '../../lib/dates/ranges';
@@ -19,9 +23,21 @@ type Props = {
   markersByDate: ReadonlyMap<CalendarDate, DayMarkers> | undefined;
 };
 
-export function DateGrid({ grid, markersByDate }: Props): ReactNode {
+export const DateGrid = memo(function DateGrid({ grid, markersByDate }: Props): ReactNode {
   const styles = useStyles();
   const { openWeek } = useCalendarActions();
+  const { formatCount } = useFormatters();
+  const getDateButtonProps = useDateButtonProps();
+  const isNarrowWindow = useIsNarrowWindow();
+  const today = useToday();
+
+  function listCountTexts(date: CalendarDate): string[] {
+    const markers = markersByDate?.get(date);
+    if (!markers) return [];
+    const eventText = formatCount(markers.eventCount, 'event');
+    if (markers.birthdayCount === 0) return [eventText];
+    return [eventText, formatCount(markers.birthdayCount, 'birthday')];
+  }
 
   return (
     <View style={styles.grid}>
@@ -43,15 +59,18 @@ export function DateGrid({ grid, markersByDate }: Props): ReactNode {
             <DateCell
               key={date}
               date={date}
+              isToday={date === today}
               isInMonth={containsDate(grid.month, date)}
-              markers={markersByDate?.get(date)}
+              isNarrow={isNarrowWindow}
+              dotColors={markersByDate?.get(date)?.dotColors ?? []}
+              buttonProps={getDateButtonProps(date, listCountTexts(date))}
             />
           ))}
         </View>
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // The negative margin cancels the list's padding.

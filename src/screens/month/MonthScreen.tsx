@@ -12,9 +12,8 @@ import { useToday } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/locale';
 import { useIsNarrowWindow } from '../../hooks/narrowWindow';
 import { type CalendarDate, getDateParts, parseCalendarDate } from '../../lib/dates/calendarDate';
-import { getMonthAtIndex, getMonthIndex } from '../../lib/dates/pageIndexes';
+import { getDefaultDate, getMonthAtIndex, getMonthIndex } from '../../lib/dates/pageIndexes';
 import { getMonthRange } from '../../lib/dates/ranges';
-import { getAgendaRange } from '../../lib/month/monthSummary';
 import type { MoreScreenProps } from '../../navigation/types';
 import { MonthPage } from './MonthPage';
 
@@ -28,7 +27,7 @@ export function MonthScreen({ navigation, route }: MoreScreenProps<'Month'>): Re
   const isNarrowWindow = useIsNarrowWindow();
   const today = useToday();
   const date = parseCalendarDate(route.params?.date) ?? today;
-  const newEventDate = getAgendaRange(getMonthRange(date), today).start;
+  const newEventDate = getDefaultDate(getMonthRange(date), today);
   const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
   // False in the first render only, so that the shown month is read and drawn first.
   const shouldMountNeighbors = useDeferredValue(true, false);

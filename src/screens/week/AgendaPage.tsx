@@ -52,6 +52,7 @@ export function AgendaPage({ week }: { week: DateRange }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  notice: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  // The negative margin hides the first row's border, which would double that of the pager.
+  content: { flexGrow: 1, marginTop: -StyleSheet.hairlineWidth },
+  notice: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
 });

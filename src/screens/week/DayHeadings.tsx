@@ -1,42 +1,36 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateDisc } from '../../components/calendar/DateDisc';
+import { useDateButtonProps } from '../../components/calendar/useDateButtonProps';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/locale';
-import { type DateRange, listDates } from '../../lib/dates/calendarDate';
+import { type DateRange, getDateParts, listDates } from '../../lib/dates/calendarDate';
 import { spacing } from '../../theme';
-import { DateButton } from './DateButton';
 
 export const HEADING_HEIGHT = 32;
 
 export function DayHeadings({ week }: { week: DateRange }): ReactNode {
   const { formatDate } = useFormatters();
+  const getDateButtonProps = useDateButtonProps();
   const today = useToday();
   return (
     <View style={styles.row}>
-      {listDates(week).map((date) => {
-        const isToday = date === today;
-        return (
-          <DateButton
-            key={date}
-            date={date}
-            isToday={isToday}
-            style={[styles.heading, isToday && styles.todayHeading]}
-          >
-            <Text variant="secondary" color={isToday ? 'accent' : 'secondary'} isFixed>
-              {formatDate(date, 'weekdayShort')}
+      {listDates(week).map((date) => (
+        <Touchable key={date} {...getDateButtonProps(date)} style={styles.heading}>
+          <Text variant="secondary" color={date === today ? 'accent' : 'secondary'} isFixed>
+            {formatDate(date, 'weekdayShort')}
+          </Text>
+          {date === today ? (
+            <DateDisc date={date} size={24} variant="control" color="accent" isFilled />
+          ) : (
+            <Text variant="control" isTabular isFixed>
+              {getDateParts(date).day}
             </Text>
-            <DateDisc
-              date={date}
-              size={24}
-              variant="control"
-              color={isToday ? 'accent' : 'text'}
-              isFilled={isToday}
-            />
-          </DateButton>
-        );
-      })}
+          )}
+        </Touchable>
+      ))}
     </View>
   );
 }
@@ -48,7 +42,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 1,
+    gap: spacing.xs,
   },
-  todayHeading: { gap: spacing.xs },
 });

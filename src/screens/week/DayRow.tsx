@@ -4,17 +4,17 @@ import { type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-nativ
 import { DateDisc } from '../../components/calendar/DateDisc';
 import { DayChips } from '../../components/calendar/DayChips';
 import type { AllDayItem } from '../../components/calendar/useAllDayItems';
+import { useDateButtonProps } from '../../components/calendar/useDateButtonProps';
 import { useCalendarActions } from '../../components/events/useCalendarActions';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/locale';
 import { getOccurrenceKey } from '../../lib/calendar/occurrences';
 import type { VisibleEvent } from '../../lib/calendar/types';
 import { applyOpacity } from '../../lib/color';
 import { type CalendarDate, toLocalDate } from '../../lib/dates/calendarDate';
 import type { TimedEventTiming } from '../../lib/events/timing';
-import { useServices } from '../../services/services';
 import { createThemedStyles, radius, spacing } from '../../theme';
-import { DateButton } from './DateButton';
 import { DayTotals } from './DayTotals';
 import { EventLine } from './EventLine';
 
@@ -27,7 +27,7 @@ type Props = {
   onLayout?: (event: LayoutChangeEvent) => void;
 };
 
-/** One day of the portrait week. Holding it creates an event on that day. */
+/** One day of the portrait week. A long press starts a new event on that day. */
 export function DayRow({
   date,
   isToday,
@@ -37,27 +37,23 @@ export function DayRow({
   onLayout,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { haptics } = useServices();
   const formatters = useFormatters();
-  const { openEvent, openNewEvent } = useCalendarActions();
+  const { openEvent } = useCalendarActions();
+  const dateButtonProps = useDateButtonProps()(date);
+  const { onPress, onLongPress } = dateButtonProps;
   const isEmpty = !isLoading && allDayItems.length === 0 && timedEvents.length === 0;
   const numberColor = isWeekend(toLocalDate(date)) ? 'secondary' : 'text';
-
-  function handleHold(): void {
-    haptics.playFeedback('impact');
-    openNewEvent(date);
-  }
 
   return (
     <Pressable
       testID={`day-row-${date}`}
       accessible={false}
       tabIndex={-1}
-      onLongPress={handleHold}
+      onLongPress={onLongPress}
       onLayout={onLayout}
       style={[styles.row, isToday && styles.todayRow]}
     >
-      <DateButton date={date} isToday={isToday} style={styles.date}>
+      <Touchable {...dateButtonProps} style={styles.date}>
         <Text
           variant="axis"
           weight="semibold"
@@ -73,7 +69,7 @@ export function DayRow({
           color={isToday ? 'accent' : numberColor}
           isFilled={isToday}
         />
-      </DateButton>
+      </Touchable>
       <View style={styles.entries}>
         {allDayItems.length > 0 && <DayChips date={date} items={allDayItems} />}
         {timedEvents.map((event) => (
@@ -82,7 +78,7 @@ export function DayRow({
             event={event}
             date={date}
             onPress={() => openEvent(event)}
-            onLongPress={handleHold}
+            onLongPress={onLongPress}
           />
         ))}
         {isLoading && <View style={styles.placeholder} />}
@@ -92,7 +88,7 @@ export function DayRow({
           </Text>
         )}
       </View>
-      <DayTotals date={date} onLongPress={handleHold} />
+      <DayTotals date={date} onPress={onPress} onLongPress={onLongPress} />
     </Pressable>
   );
 }

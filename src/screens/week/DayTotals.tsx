@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/Touchable';
@@ -6,15 +5,13 @@ import { useLogTotals } from '../../hooks/dayLog';
 import { useFormatters } from '../../hooks/locale';
 import { useVehicleFormatters } from '../../hooks/vehicles/formatters';
 import type { CalendarDate } from '../../lib/dates/calendarDate';
-import type { CalendarViewNavigation } from '../../navigation/types';
 import { sizes, spacing } from '../../theme';
 import { TotalFigure } from './TotalFigure';
 
-type Props = { date: CalendarDate; onLongPress: () => void };
+type Props = { date: CalendarDate; onPress: () => void; onLongPress: () => void };
 
-/** The call count and the distance driven on `date`. Pressing them opens the day's log. */
-export function DayTotals({ date, onLongPress }: Props): ReactNode {
-  const navigation = useNavigation<CalendarViewNavigation>();
+/** The call count and the distance driven on `date`. */
+export function DayTotals({ date, onPress, onLongPress }: Props): ReactNode {
   const { formatCount } = useFormatters();
   const { formatDistance } = useVehicleFormatters();
   const { callCount, distanceKm } = useLogTotals(date);
@@ -27,7 +24,7 @@ export function DayTotals({ date, onLongPress }: Props): ReactNode {
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Day', { date })}
+      onPress={onPress}
       onLongPress={onLongPress}
       style={styles.totals}
     >

@@ -34,7 +34,7 @@ export function EventLine({ event, date, onPress, onLongPress }: Props): ReactNo
         variant="secondary"
         color="secondary"
         isTabular
-        style={!uses24HourClock && styles.twelveHourTime}
+        style={[styles.time, !uses24HourClock && styles.twelveHourTime]}
       >
         {formatters.formatTime(Math.max(event.start, dayStart))}
       </Text>
@@ -42,7 +42,7 @@ export function EventLine({ event, date, onPress, onLongPress }: Props): ReactNo
         {getEventTitle(event)}
       </Text>
       {event.start < dayStart && (
-        <Text variant="secondary" color="secondary" isTabular isFixed>
+        <Text variant="secondary" color="secondary" isTabular isFixed style={styles.time}>
           {`until ${formatters.formatTime(event.end)}`}
         </Text>
       )}
@@ -53,6 +53,7 @@ export function EventLine({ event, date, onPress, onLongPress }: Props): ReactNo
 const styles = StyleSheet.create({
   line: { minHeight: spacing.lg, flexDirection: 'row', alignItems: 'center', gap: 7 },
   bar: { width: 3, height: 16, borderRadius: radius.full },
+  time: { flexShrink: 0 },
   twelveHourTime: { minWidth: 60, textAlign: 'right' },
   title: { flexShrink: 1 },
 });
