@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters, useRegion } from '../../hooks/locale';
@@ -8,7 +8,10 @@ import { getEventTitle } from '../../lib/calendar/occurrences';
 import type { VisibleEvent } from '../../lib/calendar/types';
 import { type CalendarDate, toInstant } from '../../lib/dates/calendarDate';
 import type { TimedEventTiming } from '../../lib/events/timing';
-import { radius, spacing } from '../../theme';
+import { maxFontScale, radius, spacing } from '../../theme';
+
+/** Fits "12:00 PM", so that the titles of a day align. */
+const TWELVE_HOUR_TIME_WIDTH = 60;
 
 type Props = {
   event: VisibleEvent & TimedEventTiming;
@@ -21,6 +24,7 @@ type Props = {
 export function EventLine({ event, date, onPress, onLongPress }: Props): ReactNode {
   const formatters = useFormatters();
   const { uses24HourClock } = useRegion();
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale.flowing);
   const dayStart = toInstant(date);
   return (
     <Touchable
@@ -34,7 +38,7 @@ export function EventLine({ event, date, onPress, onLongPress }: Props): ReactNo
         variant="secondary"
         color="secondary"
         isTabular
-        style={[styles.time, !uses24HourClock && styles.twelveHourTime]}
+        style={[styles.time, !uses24HourClock && { minWidth: TWELVE_HOUR_TIME_WIDTH * fontScale }]}
       >
         {formatters.formatTime(Math.max(event.start, dayStart))}
       </Text>
@@ -53,7 +57,6 @@ export function EventLine({ event, date, onPress, onLongPress }: Props): ReactNo
 const styles = StyleSheet.create({
   line: { minHeight: spacing.lg, flexDirection: 'row', alignItems: 'center', gap: 7 },
   bar: { width: 3, height: 16, borderRadius: radius.full },
-  time: { flexShrink: 0 },
-  twelveHourTime: { minWidth: 60, textAlign: 'right' },
+  time: { flexShrink: 0, textAlign: 'right' },
   title: { flexShrink: 1 },
 });
