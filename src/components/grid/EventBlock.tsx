@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { getTintColors } from '../../lib/color';
 import { spacing, typography, useTheme } from '../../theme';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 export const BLOCK_RADIUS = 6;
 
@@ -17,16 +24,28 @@ type Props = {
   height: number;
   /** Uses smaller text and padding, so that fewer words break over lines. */
   isNarrow?: boolean;
+  /** Makes the block a button. */
+  buttonProps?: Omit<PressableProps, 'style' | 'children'>;
   style?: StyleProp<ViewStyle>;
 };
 
-/** The drawing of a timed event on an hour grid. The caller positions it and handles touches. */
-export function EventBlock({ title, detail, color, height, isNarrow, style }: Props): ReactNode {
+/** The drawing of a timed event on an hour grid. The caller positions it. */
+export function EventBlock({
+  title,
+  detail,
+  color,
+  height,
+  isNarrow,
+  buttonProps,
+  style,
+}: Props): ReactNode {
   const tint = getTintColors(color, useTheme().colors.screen);
   const textStyle = [styles.text, isNarrow && styles.narrowText, { color: tint.text }];
   const lineCount = Math.floor((height - TOP_PADDING) / typography.event.lineHeight);
+  const Container = buttonProps ? Touchable : View;
   return (
-    <View
+    <Container
+      {...buttonProps}
       style={[
         styles.block,
         isNarrow && styles.narrowBlock,
@@ -49,7 +68,7 @@ export function EventBlock({ title, detail, color, height, isNarrow, style }: Pr
           {detail}
         </Text>
       ) : null}
-    </View>
+    </Container>
   );
 }
 

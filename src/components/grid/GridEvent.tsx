@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { type AccessibilityActionEvent, StyleSheet } from 'react-native';
+import type { AccessibilityActionEvent } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { getEventLabel } from '../../lib/calendar/eventLabels';
 import { getEventTitle } from '../../lib/calendar/occurrences';
@@ -10,7 +10,6 @@ import { applyDragOffset } from '../../lib/layout/dragTiming';
 import { BLOCK_INSET, type Frame } from '../../lib/layout/gridGeometry';
 import type { Formatters } from '../../lib/locale/formatters';
 import { joinDetails } from '../../lib/text';
-import { Touchable } from '../Touchable';
 import { EventBlock } from './EventBlock';
 import { TIMING_ACTIONS } from './timingActions';
 import { LONG_PRESS_DURATION_MS } from './useDragGesture';
@@ -65,24 +64,28 @@ export const GridEvent = memo(function GridEvent(props: Props): ReactNode {
   }
 
   return (
-    <Touchable
-      testID="grid-event"
-      aria-label={getEventLabel(event, formatters)}
-      accessibilityActions={onMove && ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={runAccessibilityAction}
-      onPress={() => onOpen(event)}
-      onLongPress={ignoreLongPress}
-      delayLongPress={LONG_PRESS_DURATION_MS}
-      style={[styles.target, { left, top, width, height }]}
-    >
-      <EventBlock
-        {...getBlockTexts(props)}
-        color={event.color}
-        height={height - 2 * BLOCK_INSET}
-        isNarrow={width < MIN_WIDTH_FOR_START_TIME}
-      />
-    </Touchable>
+    <EventBlock
+      {...getBlockTexts(props)}
+      color={event.color}
+      height={height - 2 * BLOCK_INSET}
+      isNarrow={width < MIN_WIDTH_FOR_START_TIME}
+      buttonProps={{
+        testID: 'grid-event',
+        'aria-label': getEventLabel(event, formatters),
+        accessibilityActions: onMove && ACCESSIBILITY_ACTIONS,
+        onAccessibilityAction: runAccessibilityAction,
+        onPress: () => onOpen(event),
+        onLongPress: ignoreLongPress,
+        delayLongPress: LONG_PRESS_DURATION_MS,
+        hitSlop: BLOCK_INSET,
+      }}
+      style={{
+        position: 'absolute',
+        left,
+        top,
+        width: width - 2 * BLOCK_INSET,
+        margin: BLOCK_INSET,
+      }}
+    />
   );
 }, arePropsEqual);
-
-const styles = StyleSheet.create({ target: { position: 'absolute', padding: BLOCK_INSET } });

@@ -8,7 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useLatestCallback } from '../../hooks/latestCallback';
-import { listMountedIndexes, PageContent, type RenderPage } from './PageContent';
+import { DeferredPage } from './DeferredPage';
+import { listMountedIndexes, type RenderPage } from './PageContent';
 
 // The content is a fixed row of page-wide slots, so a swipe needs no correction of the offset.
 // Any other change of `index` replaces the pages in the visible slot: a scroll command is not part
@@ -23,8 +24,6 @@ export type PagerScrollViewProps = {
   onIndexChange: (index: number) => void;
   /** Keep its identity stable, or every mounted page renders again on each swipe. */
   renderPage: RenderPage;
-  /** Set it to false to postpone the neighbours' work until the current page is drawn. */
-  shouldMountNeighbors?: boolean;
   /** Receives the fractional index on the UI thread, for a `PagerHeader`. */
   position?: SharedValue<number>;
   width: number;
@@ -35,7 +34,6 @@ export function PagerScrollView({
   index,
   onIndexChange,
   renderPage,
-  shouldMountNeighbors = true,
   position,
   width,
   testID,
@@ -113,9 +111,12 @@ export function PagerScrollView({
           collapsable={false}
           style={[styles.page, { width }]}
         >
-          {(pageIndex === index || shouldMountNeighbors) && (
-            <PageContent key={pageIndex} index={pageIndex} renderPage={renderPage} />
-          )}
+          <DeferredPage
+            key={pageIndex}
+            index={pageIndex}
+            isCurrent={pageIndex === index}
+            renderPage={renderPage}
+          />
         </View>
       ))}
     </Animated.ScrollView>

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { CalendarGate } from '../../components/calendar/CalendarGate';
 import { JumpToDateSheet } from '../../components/calendar/JumpToDateSheet';
 import { Capsule } from '../../components/Capsule';
@@ -29,8 +29,6 @@ export function MonthScreen({ navigation, route }: MoreScreenProps<'Month'>): Re
   const date = parseCalendarDate(route.params?.date) ?? today;
   const newEventDate = getDefaultDate(getMonthRange(date), today);
   const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
-  // False in the first render only, so that the shown month is read and drawn first.
-  const shouldMountNeighbors = useDeferredValue(true, false);
 
   function showMonth(newDate: CalendarDate): void {
     navigation.setParams({ date: newDate });
@@ -61,7 +59,6 @@ export function MonthScreen({ navigation, route }: MoreScreenProps<'Month'>): Re
           index={getMonthIndex(date)}
           onIndexChange={(monthIndex) => showMonth(getMonthAtIndex(monthIndex))}
           renderPage={renderMonthPage}
-          shouldMountNeighbors={shouldMountNeighbors}
         />
       </CalendarGate>
       <JumpToDateSheet

@@ -3,6 +3,7 @@ import { pressButton } from '../../../../test/actions';
 import { buildAllDayEvent, buildTimedEvent } from '../../../../test/builders/events';
 import { renderApp } from '../../../../test/renderApp';
 import { setTimeZone } from '../../../../test/timeZone';
+import { BLOCK_INSET, MIN_BLOCK_HEIGHT } from '../../../lib/layout/gridGeometry';
 
 const DENTIST = buildTimedEvent('Dentist', '2026-06-12T09:00', { notes: 'Bring the X-rays' });
 
@@ -93,8 +94,9 @@ describe('landscape', () => {
       ],
     });
 
-    expect(screen.getByLabelText('Stand-up, Fri 12 Jun, 09:00–09:15')).toHaveStyle({ height: 24 });
-    expect(screen.getByLabelText('Deadline, Fri 12 Jun, 12:00')).toHaveStyle({ height: 24 });
+    const expectedStyle = { height: MIN_BLOCK_HEIGHT - 2 * BLOCK_INSET };
+    expect(screen.getByLabelText('Stand-up, Fri 12 Jun, 09:00–09:15')).toHaveStyle(expectedStyle);
+    expect(screen.getByLabelText('Deadline, Fri 12 Jun, 12:00')).toHaveStyle(expectedStyle);
   });
 
   it('marks an event outside the visible hours with an arrow', async () => {
