@@ -52,7 +52,6 @@ export function AgendaPage({ week }: { week: DateRange }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin hides the first row's border, which would double that of the pager.
-  content: { flexGrow: 1, marginTop: -StyleSheet.hairlineWidth },
+  content: { flexGrow: 1 },
   notice: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
 });

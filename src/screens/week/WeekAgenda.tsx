@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Pager } from '../../components/Pager';
 import { useFormatters } from '../../hooks/locale';
 import { createThemedStyles } from '../../theme';
@@ -16,17 +16,27 @@ export function WeekAgenda(): ReactNode {
     [getWeek],
   );
   return (
-    <Pager
-      pageName="week"
-      pageDescription={formatDateRange(week)}
-      index={index}
-      onIndexChange={selectIndex}
-      renderPage={renderPage}
-      style={styles.pager}
-    />
+    <>
+      <Pager
+        pageName="week"
+        pageDescription={formatDateRange(week)}
+        index={index}
+        onIndexChange={selectIndex}
+        renderPage={renderPage}
+      />
+      <View style={styles.topBorder} />
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pager: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
+  // Covers the first row's border, and stays when the rows scroll.
+  topBorder: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.outline,
+  },
 }));
