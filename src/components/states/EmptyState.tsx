@@ -20,6 +20,8 @@ type Props = {
 /** Fills the space of content that is absent: empty, denied, locked or failed. */
 export function EmptyState({ icon, color, title, message, action, children }: Props): ReactNode {
   const isLowWindow = useIsLowWindow();
+  // A red button would look destructive.
+  const buttonColor = color === 'error' ? 'accent' : color;
   return (
     <ScrollView
       contentContainerStyle={styles.content}
@@ -33,7 +35,7 @@ export function EmptyState({ icon, color, title, message, action, children }: Pr
       <Text color="secondary" isCentered style={styles.message}>
         {message}
       </Text>
-      {action && <Button {...action} color={color} style={styles.button} />}
+      {action && <Button {...action} color={buttonColor} style={styles.button} />}
       {children}
     </ScrollView>
   );
