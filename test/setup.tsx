@@ -40,9 +40,11 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-// The tab navigator clears an internal animation flag on a 32 ms timer, outside any act() scope.
+// The tab navigator and FlashList set internal state on timers, outside any act() scope.
+const TIMER_COMPONENT_NAMES = ['BottomTabView', 'ViewHolderCollection'];
 const logError = console.error;
 console.error = (message, ...values) => {
-  const isTabTimerWarning = /not wrapped in act/.test(message) && values[0] === 'BottomTabView';
-  if (!isTabTimerWarning) logError(message, ...values);
+  const isTimerWarning =
+    /not wrapped in act/.test(message) && TIMER_COMPONENT_NAMES.includes(values[0]);
+  if (!isTimerWarning) logError(message, ...values);
 };

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import {
   answerDialog,
   enterText,
@@ -97,6 +97,9 @@ it('Call log entry', async () => {
   await pressByRole('radio', 'Outgoing');
   await enterText('Duration', '12');
   await pressButton('Save');
+  // The list is empty first, so the row below is a result of the debounced search.
+  await enterText('Search calls', 'nobody');
+  await waitFor(() => expect(screen.queryAllByText('Jonas Weber').length).toBe(0));
   await enterText('Search calls', 'jonas');
 
   expect(await screen.findByRole('button', { name: /^Jonas Weber/ })).toHaveTextContent(/12 min/);
