@@ -26,6 +26,9 @@ const sharedOptions = {
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
     ...iosPreset.transformIgnorePatterns.slice(1),
+    // The largest files of those packages are CommonJS already.
+    '/react-native/Libraries/Renderer/implementations/',
+    '/expo/virtual/streams\\.js$',
   ],
 };
 

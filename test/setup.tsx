@@ -25,6 +25,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
+// The preset wraps Date.now in a mock function, which would record each of React's many calls.
+performance.now = Date.now;
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
