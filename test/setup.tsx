@@ -43,7 +43,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 // The tab navigator and FlashList set internal state on timers, outside any act() scope.
-const TIMER_COMPONENT_NAMES = ['BottomTabView', 'ViewHolderCollection'];
+const TIMER_COMPONENT_NAMES = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
 const logError = console.error;
 console.error = (message, ...values) => {
   const isTimerWarning =
