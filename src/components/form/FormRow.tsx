@@ -38,7 +38,7 @@ export function FormRow({
       ) : null}
       {children}
       {value ? (
-        <Text variant="field" color="secondary" numberOfLines={1} style={styles.value}>
+        <Text variant="field" color="secondary" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       ) : null}
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1, marginRight: 'auto', paddingVertical: spacing.sm },
   labelBesideValue: { flexShrink: 0, maxWidth: '60%' },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, paddingVertical: spacing.sm, textAlign: 'right' },
 });
