@@ -22,7 +22,7 @@ it('Free user cannot edit', async () => {
   await pressButton(/Dentist/);
   await pressButton('Edit');
 
-  expect(screen.getByTestId('upgrade-sheet')).toHaveTextContent(/Buy Standard/);
+  expect(screen.getByTestId('upgrade-sheet')).toHaveTextContent(/Edit with Standard.*Buy Standard/);
   expect(await listSavedEvents(services)).toEqual(expectedEvents);
 });
 

@@ -31,7 +31,10 @@ export function EventDetailContent({ event, calendar }: Props): ReactNode {
       navigation.navigate('EventEditor', { occurrence: toOccurrenceReference(event) });
     navigation.setOptions({
       headerRight: () => (
-        <TextButton label="Edit" onPress={() => requireProduct('standard', openEditor)} />
+        <TextButton
+          label="Edit"
+          onPress={() => requireProduct('standard', openEditor, 'Edit with Standard')}
+        />
       ),
     });
     return () => navigation.setOptions({ headerRight: undefined });
