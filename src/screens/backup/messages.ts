@@ -2,7 +2,7 @@ import { MAX_BACKUP_MEGABYTES } from '../../lib/backup/format';
 import type { BackupProblem, FileProblem, RecordProblem } from '../../lib/backup/parseBackup';
 import { type BackupRecords, COLLECTION_NAMES, type RecordCounts } from '../../lib/backup/records';
 import type { Formatters } from '../../lib/locale/formatters';
-import { RECORD_NOUNS } from './collections';
+import { COLLECTION_APPEARANCES } from './collections';
 
 const FILE_PROBLEM_MESSAGES: Record<FileProblem['code'], string> = {
   tooLarge: `It’s larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
@@ -23,7 +23,7 @@ const RECORD_PROBLEM_PHRASES: Record<RecordProblem['code'], string> = {
 
 export function describeProblem(problem: BackupProblem): string {
   if (!('collectionName' in problem)) return FILE_PROBLEM_MESSAGES[problem.code];
-  const recordName = `${RECORD_NOUNS[problem.collectionName]} ${problem.index + 1}`;
+  const recordName = `${COLLECTION_APPEARANCES[problem.collectionName].noun} ${problem.index + 1}`;
   return `The backup is damaged: ${recordName} ${RECORD_PROBLEM_PHRASES[problem.code]}.`;
 }
 
@@ -34,7 +34,7 @@ export function describeReplacement(
   { formatCount }: Formatters,
 ): string {
   const countsText = COLLECTION_NAMES.filter((name) => records[name] && storedCounts[name] > 0)
-    .map((name) => formatCount(storedCounts[name], RECORD_NOUNS[name]))
+    .map((name) => formatCount(storedCounts[name], COLLECTION_APPEARANCES[name].noun))
     .join(', ');
   const replacedText = countsText ? `${countsText} and the settings` : 'the settings';
   return `The backup replaces ${replacedText} on this phone. This can’t be undone.`;

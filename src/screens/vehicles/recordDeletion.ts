@@ -1,3 +1,4 @@
+import type { Deletion } from '../../hooks/dialogs';
 import { useFormatters } from '../../hooks/locale';
 import { useVehicleFormatters } from '../../hooks/vehicles/formatters';
 import { useDeleteRecord } from '../../hooks/vehicles/records';
@@ -5,12 +6,7 @@ import { toCalendarDate } from '../../lib/dates/calendarDate';
 import type { VehicleFormatters } from '../../lib/vehicles/formatters';
 import type { VehicleRecord } from '../../lib/vehicles/types';
 
-type RecordDeletion = {
-  label: string;
-  title: string;
-  message: string;
-  onDelete: () => Promise<void>;
-};
+type RecordDeletion = Deletion & { label: string };
 
 function describeRecord(record: VehicleRecord, formatters: VehicleFormatters): string {
   switch (record.kind) {
