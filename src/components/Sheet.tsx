@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../services/services';
 import { createThemedStyles, radius, spacing } from '../theme';
@@ -32,6 +32,15 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
       opacity={0.6}
       accessibilityLabel="Dismiss"
     />
+  );
+}
+
+/** VoiceOver ignores the siblings of a modal view, and the navigator is a sibling of this one. */
+function SheetContainer({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <View aria-modal style={useStyles().container}>
+      {children}
+    </View>
   );
 }
 
@@ -69,6 +78,7 @@ export function Sheet({ isOpen, onClose, title, children }: Props): ReactNode {
       accessible={false}
       animationConfigs={ANIMATION_CONFIG}
       maxDynamicContentSize={height - insets.top - spacing.lg}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -76,7 +86,6 @@ export function Sheet({ isOpen, onClose, title, children }: Props): ReactNode {
     >
       <BottomSheetScrollView>
         <View
-          aria-modal
           onAccessibilityEscape={() => modalRef.current?.dismiss()}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
         >
@@ -93,6 +102,7 @@ export function Sheet({ isOpen, onClose, title, children }: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: { borderRadius: radius.lg, backgroundColor: colors.card },
   handle: { width: 36, backgroundColor: colors.switchTrack },
   content: { paddingHorizontal: spacing.md },
