@@ -43,11 +43,11 @@ export function ListRow({
       </View>
       {value ? (
         <View style={styles.values}>
-          <Text weight="semibold" isTabular numberOfLines={1}>
+          <Text weight="semibold" isTabular isFixed numberOfLines={1}>
             {value}
           </Text>
           {valueCaption ? (
-            <Text variant="secondary" color="secondary" isTabular numberOfLines={1}>
+            <Text variant="secondary" color="secondary" isTabular isFixed numberOfLines={1}>
               {valueCaption}
             </Text>
           ) : null}

@@ -66,18 +66,28 @@ export function DateTimeRow({
 
   return (
     <FormRow label={label} {...messageProps}>
-      {renderPicker('date', formatDate(date, 'dayMonthYear'), (picked) =>
-        onChange(toInstant(toCalendarDate(picked), getMinuteOfDay(value))),
-      )}
-      {hasTime &&
-        renderPicker('time', formatTime(value), (picked) =>
-          onChange(toInstant(date, getMinuteOfDay(picked.getTime()))),
+      <View style={styles.pickers}>
+        {renderPicker('date', formatDate(date, 'dayMonthYear'), (picked) =>
+          onChange(toInstant(toCalendarDate(picked), getMinuteOfDay(value))),
         )}
+        {hasTime &&
+          renderPicker('time', formatTime(value), (picked) =>
+            onChange(toInstant(date, getMinuteOfDay(picked.getTime()))),
+          )}
+      </View>
     </FormRow>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  pickers: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   pill: {
     marginVertical: spacing.sm,
     paddingHorizontal: 10,
