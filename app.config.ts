@@ -61,6 +61,8 @@ const config: ExpoConfig = {
           'Sennight shows your contacts’ birthdays and lets you link a contact to a to-do or a call.',
       },
     ],
+    // The interface is English, and the pagers assume a left-to-right layout.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {

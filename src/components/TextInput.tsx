@@ -10,6 +10,7 @@ export function TextInput({ style, ...inputProps }: Props): ReactNode {
   const styles = useStyles();
   return (
     <NativeTextInput
+      disableFullscreenUI
       maxFontSizeMultiplier={maxFontScale.flowing}
       placeholderTextColor={colors.secondary}
       style={[styles.input, style]}
