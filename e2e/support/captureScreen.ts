@@ -24,4 +24,6 @@ export async function captureScreen(page: Page, name: string) {
     }
   }
   await page.setViewportSize(currentSize);
+  // The next click must not start while the resize is still moving its target.
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
 }
