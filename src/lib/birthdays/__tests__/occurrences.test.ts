@@ -4,7 +4,7 @@ import { assertProperty } from '../../../../test/property';
 import { addCalendarDays, countDaysBetween } from '../../dates/calendarDate';
 import { listBirthdaysInRange, listNextBirthdays } from '../occurrences';
 
-function summarize(occurrences) {
+function summarizeOccurrences(occurrences) {
   return occurrences.map(({ person, date, age }) => [person.displayName, date, age]);
 }
 
@@ -16,7 +16,7 @@ describe('listNextBirthdays', () => {
       buildContact('Today', '1920-06-10'),
     );
 
-    expect(summarize(listNextBirthdays(people, '2026-06-10'))).toEqual([
+    expect(summarizeOccurrences(listNextBirthdays(people, '2026-06-10'))).toEqual([
       ['Today', '2026-06-10', 106],
       ['December', '2026-12-31', null],
       ['Yesterday', '2027-06-09', 37],
@@ -67,7 +67,7 @@ describe('listBirthdaysInRange', () => {
       buildContact('Ben', '1990-12-28'),
     );
 
-    expect(summarize(listBirthdaysInRange(people, newYearWeek))).toEqual([
+    expect(summarizeOccurrences(listBirthdaysInRange(people, newYearWeek))).toEqual([
       ['Ben', '2026-12-28', 36],
       ['Ann', '2027-01-03', 37],
     ]);
