@@ -1,5 +1,6 @@
 import { insertCalls } from '../src/db/calls';
-import { insertRows, openDatabase } from '../src/db/database';
+import { openDatabase } from '../src/db/database';
+import { insertRows } from '../src/db/insertRows';
 import { costs, refuels, trips, vehicles } from '../src/db/schema/vehicles';
 import { insertTodos } from '../src/db/todos';
 import type { SqlExecutor } from '../src/services/system';

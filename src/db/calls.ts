@@ -18,7 +18,8 @@ import type { CallEntry, LoggedNumber } from '../lib/calls/types';
 import { normalizeName } from '../lib/contacts/names';
 import { type DateRange, toInstant } from '../lib/dates/calendarDate';
 import { normalizeText } from '../lib/text';
-import { insertRows, type Orm } from './database';
+import type { Orm } from './database';
+import { insertRows } from './insertRows';
 import { calls } from './schema/calls';
 
 const PAGE_SIZE = 50;

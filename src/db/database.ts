@@ -1,11 +1,7 @@
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createTaskQueue } from '../lib/taskQueue';
 import type { SqlExecutor } from '../services/system';
 import bundledMigrations from './migrations/statements.json';
-
-/** Keeps a multi-row insert below SQLite's limit of 32,766 parameters. */
-const INSERT_CHUNK_SIZE = 500;
 
 /** The query builder. A repository function takes it, so it works inside a transaction too. */
 export type Orm = Pick<
@@ -62,15 +58,4 @@ export async function openDatabase(
   };
   await applyMigrations(database, migrations);
   return database;
-}
-
-/** Inserts any number of `rows`. Call it in a transaction if the insert must be atomic. */
-export async function insertRows<Table extends SQLiteTable>(
-  orm: Orm,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): Promise<void> {
-  for (let offset = 0; offset < rows.length; offset += INSERT_CHUNK_SIZE) {
-    await orm.insert(table).values(rows.slice(offset, offset + INSERT_CHUNK_SIZE));
-  }
 }

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { hasDueTime } from '../lib/todos/due';
 import type { Todo, TodoFields } from '../lib/todos/types';
-import { insertRows, type Orm } from './database';
+import type { Orm } from './database';
+import { insertRows } from './insertRows';
 import { todos } from './schema/todos';
 
 type TodoRecord = typeof todos.$inferSelect;

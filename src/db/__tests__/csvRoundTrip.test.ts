@@ -6,8 +6,9 @@ import { assertProperty } from '../../../test/property';
 import type { ExportOptions } from '../../lib/export/exportFiles';
 import type { VehicleLog } from '../../lib/import/vehicleLog';
 import { COST_CATEGORIES, FUEL_TYPES, TRIP_PURPOSES } from '../../lib/vehicles/types';
-import { type Database, insertRows } from '../database';
+import type { Database } from '../database';
 import { exportRecords } from '../exportRecords';
+import { insertRows } from '../insertRows';
 import { costs, refuels, trips, vehicles } from '../schema/vehicles';
 
 /** A CSV file does not hold these. */

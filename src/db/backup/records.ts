@@ -1,7 +1,8 @@
 import type { BackupRecords, RecordCounts } from '../../lib/backup/records';
 import type { TodoSource } from '../../services/todos';
 import { insertCalls, listAllCalls } from '../calls';
-import { insertRows, type Orm } from '../database';
+import type { Orm } from '../database';
+import { insertRows } from '../insertRows';
 import { calls } from '../schema/calls';
 import { todos } from '../schema/todos';
 import { costs, refuels, trips, vehicles } from '../schema/vehicles';

@@ -1,6 +1,7 @@
 import { buildVehicle } from '../../../../test/builders/vehicles';
 import { createTestExecutor } from '../../../../test/database';
-import { insertRows, openDatabase } from '../../database';
+import { openDatabase } from '../../database';
+import { insertRows } from '../../insertRows';
 import * as tables from '../../schema/vehicles';
 
 /** Returns a database with the vehicles `golf` and `van` and `records`, and a spy on its executor. */
