@@ -38,7 +38,7 @@ export function listDistinctAddresses(locatedEvents: readonly LocatedEvent[]): s
   return [...new Set(addresses)];
 }
 
-export function placeEvents(
+export function assignEventsToPins(
   locatedEvents: readonly LocatedEvent[],
   resultsByAddress: ReadonlyMap<string, GeocodingResult>,
 ): Placement {

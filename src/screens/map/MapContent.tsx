@@ -7,7 +7,11 @@ import { useFormatters } from '../../hooks/locale';
 import { useSelectedWeek } from '../../hooks/selectedDate';
 import { getOccurrenceKey } from '../../lib/calendar/occurrences';
 import type { VisibleEvent } from '../../lib/calendar/types';
-import { listDistinctAddresses, type LocatedEvent, placeEvents } from '../../lib/map/placement';
+import {
+  listDistinctAddresses,
+  type LocatedEvent,
+  assignEventsToPins,
+} from '../../lib/map/placement';
 import { joinDetails } from '../../lib/text';
 import { useServices } from '../../services/services';
 import { spacing } from '../../theme';
@@ -21,7 +25,7 @@ export function MapContent({ locatedEvents }: { locatedEvents: LocatedEvent[] })
   const { formatCount, formatNumber } = useFormatters();
   const week = useSelectedWeek();
   const geocoding = useGeocoding(MapView ? listDistinctAddresses(locatedEvents) : []);
-  const { pins, placeableEvents, unplacedEvents, isPending } = placeEvents(
+  const { pins, placeableEvents, unplacedEvents, isPending } = assignEventsToPins(
     locatedEvents,
     geocoding.resultsByAddress,
   );

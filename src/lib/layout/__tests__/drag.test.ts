@@ -10,7 +10,7 @@ const MONDAY = '2026-06-08';
 const GEOMETRY = buildGeometry();
 
 /** Returns the target of a hold at `y` on Monday's only event. */
-function holdEvent(time: string, y: number, geometry = GEOMETRY) {
+function startEventDrag(time: string, y: number, geometry = GEOMETRY) {
   return findTarget([buildTimingByDuration(`${MONDAY}T${time}`)], { x: 10, y }, geometry);
 }
 
@@ -26,15 +26,15 @@ function findTarget(timings, point, geometry = GEOMETRY) {
 
 describe('findDragTarget', () => {
   it('moves a block that is held in the middle', () => {
-    expect(holdEvent('09:00', 570).mode).toBe('move');
+    expect(startEventDrag('09:00', 570).mode).toBe('move');
   });
 
   it('resizes a block that is held at its lower edge', () => {
-    expect(holdEvent('09:00', 595).mode).toBe('resize');
+    expect(startEventDrag('09:00', 595).mode).toBe('resize');
   });
 
   it('does not resize at an edge that is not the end of the event', () => {
-    expect(holdEvent('23:30', 1439).mode).toBe('move');
+    expect(startEventDrag('23:30', 1439).mode).toBe('move');
   });
 
   it('takes a free hour from the quarter under the finger', () => {
@@ -52,18 +52,20 @@ describe('findDragTarget', () => {
 
 describe('getDragOffset', () => {
   it('snaps the start to a quarter of an hour', () => {
-    expect(getDragOffset(holdEvent('09:10', 570), { x: 0, y: 24 }, GEOMETRY).minuteCount).toBe(20);
+    expect(getDragOffset(startEventDrag('09:10', 570), { x: 0, y: 24 }, GEOMETRY).minuteCount).toBe(
+      20,
+    );
   });
 
   it('keeps an odd start when only the day changes', () => {
-    expect(getDragOffset(holdEvent('09:10', 570), { x: 250, y: 4 }, GEOMETRY)).toEqual({
+    expect(getDragOffset(startEventDrag('09:10', 570), { x: 250, y: 4 }, GEOMETRY)).toEqual({
       dayCount: 2,
       minuteCount: 0,
     });
   });
 
   it('stops at the last day and the last quarter', () => {
-    expect(getDragOffset(holdEvent('09:00', 570), { x: 5000, y: 5000 }, GEOMETRY)).toEqual({
+    expect(getDragOffset(startEventDrag('09:00', 570), { x: 5000, y: 5000 }, GEOMETRY)).toEqual({
       dayCount: 6,
       minuteCount: 885,
     });
@@ -73,12 +75,12 @@ describe('getDragOffset', () => {
     const geometry = buildGeometry({ hourFrom: 8 });
 
     expect(
-      getDragOffset(holdEvent('06:00', 5, geometry), { x: 0, y: 60 }, geometry).minuteCount,
+      getDragOffset(startEventDrag('06:00', 5, geometry), { x: 0, y: 60 }, geometry).minuteCount,
     ).toBe(180);
   });
 
   it('resizes to no less than a quarter of an hour, on the same day', () => {
-    expect(getDragOffset(holdEvent('09:00', 595), { x: 250, y: -300 }, GEOMETRY)).toEqual({
+    expect(getDragOffset(startEventDrag('09:00', 595), { x: 250, y: -300 }, GEOMETRY)).toEqual({
       dayCount: 0,
       minuteCount: -45,
     });
@@ -91,16 +93,16 @@ describe('getDragOffset', () => {
   ])('turns %i points sideways on a one-day grid into %i days', (x, dayCount) => {
     const geometry = buildGeometry({ dayCount: 1, dayWidth: 330 });
 
-    expect(getDragOffset(holdEvent('09:00', 570, geometry), { x, y: 0 }, geometry).dayCount).toBe(
-      dayCount,
-    );
+    expect(
+      getDragOffset(startEventDrag('09:00', 570, geometry), { x, y: 0 }, geometry).dayCount,
+    ).toBe(dayCount);
   });
 });
 
 describe('getDraggedFrame', () => {
   it('follows a move', () => {
     const frame = getDraggedFrame(
-      holdEvent('09:00', 570),
+      startEventDrag('09:00', 570),
       { dayCount: 1, minuteCount: 30 },
       GEOMETRY,
     );
@@ -110,7 +112,7 @@ describe('getDraggedFrame', () => {
 
   it('follows a resize', () => {
     const frame = getDraggedFrame(
-      holdEvent('09:00', 595),
+      startEventDrag('09:00', 595),
       { dayCount: 0, minuteCount: 30 },
       GEOMETRY,
     );

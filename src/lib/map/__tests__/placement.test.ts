@@ -1,5 +1,5 @@
 import { buildVisibleEvent } from '../../../../test/builders/visibleEvents';
-import { listLocatedEvents, placeEvents } from '../placement';
+import { listLocatedEvents, assignEventsToPins } from '../placement';
 
 const STUDIO = { latitude: 51.5, longitude: -0.12 };
 
@@ -8,10 +8,10 @@ function buildEventAt(location, time = '09:00') {
 }
 
 function getPlacement(events, resultsByAddress) {
-  return placeEvents(listLocatedEvents(events), new Map(Object.entries(resultsByAddress)));
+  return assignEventsToPins(listLocatedEvents(events), new Map(Object.entries(resultsByAddress)));
 }
 
-describe('placeEvents', () => {
+describe('assignEventsToPins', () => {
   it('gives different texts with equal coordinates one pin, in order of start', () => {
     const laterEvent = buildEventAt('Studio', '14:00');
     const earlierEvent = buildEventAt('51.5, -0.12', '09:00');
