@@ -1,9 +1,10 @@
 import { type ParamListBase, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { type Deletion, useConfirmDeletion, useShowError } from '../../hooks/dialogs';
 import { useDiscardGuard } from '../../hooks/discardGuard';
+import { useLatestCallback } from '../../hooks/latestCallback';
 import { useRegisterOpenForm } from '../../hooks/lifecycle';
 import { useServices } from '../../services/services';
 import type { ColorName } from '../../theme';
@@ -78,10 +79,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   }
 
   // The header calls the latest handler without being set again on each keystroke.
-  const submitFormRef = useRef(submitForm);
-  useEffect(() => {
-    submitFormRef.current = submitForm;
-  });
+  const submitLatestForm = useLatestCallback(submitForm);
 
   const canSave = isDirty || isPrefilled;
   useLayoutEffect(() => {
@@ -100,11 +98,11 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
           color={color}
           isBusy={isSubmitting}
           isDisabled={!canSave}
-          onPress={() => void submitFormRef.current()}
+          onPress={submitLatestForm}
         />
       ),
     });
-  }, [navigation, title, color, canSave, isSubmitting]);
+  }, [navigation, title, color, canSave, isSubmitting, submitLatestForm]);
 
   return (
     <Screen>
