@@ -5,11 +5,11 @@ import { addCalendarMonths, type CalendarDate } from '../../lib/dates/calendarDa
 import { getMonthRange } from '../../lib/dates/ranges';
 import { sizes, spacing } from '../../theme';
 import { Icon } from '../Icon';
+import { PeriodStepper } from '../PeriodStepper';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { DayPicker } from './DayPicker';
 import { MonthPicker } from './MonthPicker';
-import { PeriodStepper } from './PeriodStepper';
 
 type Props = { selectedDate: CalendarDate; onSelect: (date: CalendarDate) => void };
 

@@ -7,9 +7,9 @@ import { type CalendarDate, createCalendarDate, getDateParts } from '../../lib/d
 import { MONTHS_PER_YEAR } from '../../lib/dates/pageIndexes';
 import { getMonthRange } from '../../lib/dates/ranges';
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { PeriodStepper } from '../PeriodStepper';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { PeriodStepper } from './PeriodStepper';
 
 /** A month is given as its first day. */
 type Props = { selectedMonth: CalendarDate; onSelect: (month: CalendarDate) => void };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Capsule } from '../Capsule';
+import { PeriodStepper } from '../PeriodStepper';
 import { TextButton } from '../TextButton';
-import { PeriodStepper } from './PeriodStepper';
 
 type Props = { periodName: string; onStep: (step: -1 | 1) => void; onToday: () => void };
 

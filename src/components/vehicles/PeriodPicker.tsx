@@ -15,7 +15,7 @@ import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { DateTimeRow } from '../form/DateTimeRow';
 import { RowGroup } from '../RowGroup';
-import { PeriodStepper } from './PeriodStepper';
+import { CalendarPeriodStepper } from './CalendarPeriodStepper';
 
 const PERIOD_LABELS: Record<PeriodKind, string> = {
   month: 'Month',
@@ -44,7 +44,7 @@ export function PeriodPicker({ period, onChange }: Props): ReactNode {
         ))}
       </ChipRow>
       {period.kind !== 'all' && period.kind !== 'custom' && (
-        <PeriodStepper period={period} onChange={onChange} />
+        <CalendarPeriodStepper period={period} onChange={onChange} />
       )}
       {period.kind === 'custom' && (
         <View style={styles.customRange}>
