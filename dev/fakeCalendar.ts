@@ -5,12 +5,11 @@ import type {
   EventDraft,
   OccurrenceReference,
 } from '../src/lib/calendar/types';
-import { toInstant } from '../src/lib/dates/calendarDate';
+import { MILLISECONDS_PER_DAY, toInstant } from '../src/lib/dates/calendarDate';
 import { addImpliedParts } from '../src/lib/series/impliedParts';
 import { planSeriesDeletion, planSeriesUpdate } from '../src/lib/series/planWrites';
 import { createSchedule, toScheduleInstant } from '../src/lib/series/schedule';
 import type { Series, SeriesWrite } from '../src/lib/series/types';
-import { MILLISECONDS_PER_DAY } from '../src/lib/series/wallTime';
 import { createTaskQueue } from '../src/lib/taskQueue';
 import type { CalendarService } from '../src/services/calendar';
 import {

@@ -1,5 +1,9 @@
 import type { CalendarEvent, EventDetails, EventTiming } from '../src/lib/calendar/types';
-import type { CalendarDate, Instant } from '../src/lib/dates/calendarDate';
+import {
+  type CalendarDate,
+  type Instant,
+  MILLISECONDS_PER_DAY,
+} from '../src/lib/dates/calendarDate';
 import { toPlainText } from '../src/lib/events/plainText';
 import { listOccurrenceStarts } from '../src/lib/series/expandSchedule';
 import {
@@ -8,7 +12,6 @@ import {
   isRecurringSchedule,
 } from '../src/lib/series/schedule';
 import type { StoredEvent } from '../src/lib/series/types';
-import { MILLISECONDS_PER_DAY } from '../src/lib/series/wallTime';
 import type { ScenarioEvent } from './fakeCalendar';
 
 /** A single event, the master of a series or an exception. It is immutable and serializable. */

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import type { EventDraft, EventTiming } from '../../src/lib/calendar/types';
+import { MILLISECONDS_PER_DAY } from '../../src/lib/dates/calendarDate';
 import { listOccurrenceStarts } from '../../src/lib/series/expandSchedule';
 import { formatDateValue } from '../../src/lib/series/ruleParts';
 import type { Schedule } from '../../src/lib/series/schedule';
-import { fromWallTime, MILLISECONDS_PER_DAY } from '../../src/lib/series/wallTime';
+import { fromWallTime } from '../../src/lib/series/wallTime';
 import { TIME_ZONES } from '../timeZone';
 
 export const MILLISECONDS_PER_HOUR = 3_600_000;

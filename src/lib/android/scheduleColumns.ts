@@ -2,12 +2,13 @@ import { sumBy } from '../collections';
 import {
   DAYS_PER_WEEK,
   type Instant,
+  MILLISECONDS_PER_DAY,
   MILLISECONDS_PER_MINUTE,
   MINUTES_PER_HOUR,
 } from '../dates/calendarDate';
 import { formatDateValue, parseDateValue } from '../series/ruleParts';
 import { isRecurringSchedule, type Schedule } from '../series/schedule';
-import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_SECOND } from '../series/wallTime';
+import { MILLISECONDS_PER_SECOND } from '../series/wallTime';
 import type { Row } from './rows';
 
 const MILLISECONDS_BY_DURATION_UNIT = {

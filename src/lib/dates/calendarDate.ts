@@ -14,6 +14,7 @@ export type DateRange = { start: CalendarDate; end: CalendarDate };
 export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
+export const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 export const DAYS_PER_WEEK = 7;
 
 export function padWithZeros(value: number, length = 2): string {

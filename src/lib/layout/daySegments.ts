@@ -3,6 +3,7 @@ import {
   type CalendarDate,
   getMinuteOfDay,
   type Instant,
+  MILLISECONDS_PER_DAY,
   MILLISECONDS_PER_MINUTE,
   MINUTES_PER_DAY,
   toInstant,
@@ -14,8 +15,6 @@ import {
   type GridGeometry,
   MIN_BLOCK_HEIGHT,
 } from './gridGeometry';
-
-const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 
 /** The part of a timed event that falls on one day. */
 export type DaySegment<Event> = {

@@ -1,4 +1,4 @@
-import type { Instant } from '../dates/calendarDate';
+import { type Instant, MILLISECONDS_PER_DAY } from '../dates/calendarDate';
 import { UnsupportedSeriesChangeError } from './errors';
 import { canExpandExactly, listRuleStarts } from './expandSchedule';
 import {
@@ -12,7 +12,6 @@ import { excludeStarts, type Schedule } from './schedule';
 import {
   fromWallTime,
   getEpochDay,
-  MILLISECONDS_PER_DAY,
   MILLISECONDS_PER_SECOND,
   toWallTime,
   type WallTime,

@@ -1,8 +1,8 @@
 import {
   DAYS_PER_WEEK,
   type Instant,
+  MILLISECONDS_PER_DAY,
   MILLISECONDS_PER_MINUTE,
-  MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
 } from '../dates/calendarDate';
 
@@ -10,7 +10,6 @@ import {
 export type WallTime = number;
 
 export const MILLISECONDS_PER_SECOND = 1000;
-export const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 
 /** A `timeZone` value that stands for the zone that `Date` uses. */
 export const LOCAL_TIME_ZONE = 'local';

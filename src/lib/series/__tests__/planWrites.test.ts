@@ -6,11 +6,11 @@ import {
 } from '../../../../test/builders/series';
 import { assertProperty } from '../../../../test/property';
 import type { EventDraft, EventTiming, RecurrenceScope } from '../../calendar/types';
+import { MILLISECONDS_PER_DAY } from '../../dates/calendarDate';
 import { UnsupportedSeriesChangeError } from '../errors';
 import { planSeriesDeletion, planSeriesUpdate } from '../planWrites';
 import { extractOccurrence, getOccurrenceTiming, toUtcCalendarDate } from '../schedule';
 import type { Series, SeriesException, SeriesWrite, StoredEvent } from '../types';
-import { MILLISECONDS_PER_DAY } from '../wallTime';
 
 /** Each run expands several rules with ical.js, which is slow under Jest. */
 const RUN_COUNT = 100;
